@@ -1,0 +1,31 @@
+import {
+  keepPreviousData,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import type { Reader } from "./database";
+import { useDatabase } from "./DatabaseProvider";
+
+interface DatabaseQueryOptions {
+  /** Returns the result of the previous queryKey while the next one loads. */
+  isPreviousDataKept?: boolean;
+}
+
+/**
+ * Runs operation on one consistent snapshot, and again after every commit. queryKey must hold each
+ * value that operation captures. A missing record resolves to null, since undefined is an error.
+ */
+export function useDatabaseQuery<T>(
+  queryKey: QueryKey,
+  operation: (reader: Reader) => Promise<T>,
+  { isPreviousDataKept = false }: DatabaseQueryOptions = {},
+): UseQueryResult<T> {
+  const database = useDatabase();
+  return useQuery({
+    queryKey,
+    queryFn: () => database.read(operation),
+    placeholderData: isPreviousDataKept ? keepPreviousData : undefined,
+  });
+}

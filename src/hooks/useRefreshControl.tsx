@@ -1,0 +1,29 @@
+import { useQueryClient } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { RefreshControl, type RefreshControlProps } from "react-native";
+
+import { useTheme } from "@/theme/ThemeProvider";
+
+import { useRefreshToday } from "./TodayProvider";
+import { useAsyncAction } from "./useAsyncAction";
+
+/** Returns a refreshControl element that reloads today's date and every active query. */
+export function useRefreshControl(): ReactElement<RefreshControlProps> {
+  const { colors } = useTheme();
+  const queryClient = useQueryClient();
+  const refreshToday = useRefreshToday();
+  const refresh = useAsyncAction(async () => {
+    refreshToday();
+    await queryClient.invalidateQueries();
+  });
+
+  return (
+    <RefreshControl
+      refreshing={refresh.status === "pending"}
+      onRefresh={refresh.run}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}
