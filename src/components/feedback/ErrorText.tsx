@@ -1,0 +1,34 @@
+import { type ReactElement, use, useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/theme/tokens";
+
+import { Icon } from "../content/Icon";
+import { Text } from "../content/Text";
+import { ScrollIntoViewContext } from "../screens/ScrollContent";
+import { useAnnouncement } from "./useAnnouncement";
+
+/** A field's validation message. It scrolls into view when it appears. */
+export function ErrorText({ message }: { message: string }): ReactElement {
+  const viewRef = useRef<View>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
+  useAnnouncement(message);
+
+  useEffect(() => {
+    if (viewRef.current) scrollIntoView?.(viewRef.current);
+  }, [scrollIntoView]);
+
+  return (
+    <View ref={viewRef} style={styles.row}>
+      <Icon name="alert-circle" size="small" color="danger" />
+      <Text role="alert" variant="secondary" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  message: { flex: 1 },
+});

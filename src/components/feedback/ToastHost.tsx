@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+
+import { makeStyles } from "@/theme/makeStyles";
+import { sizes, spacing } from "@/theme/tokens";
+
+import { Icon } from "../content/Icon";
+import { Text } from "../content/Text";
+import { Touchable } from "../controls/Touchable";
+import { useTabBarLayout } from "../navigation/useTabBarLayout";
+import type { ToastOptions } from "./toast";
+
+const TOAST_CONFIG: ToastConfig = {
+  pill: ({ isVisible, text1, props }: ToastConfigParams<ToastOptions>) =>
+    isVisible ? <ToastPill message={text1} {...props} /> : null,
+  // The library renders its default type off screen before the first toast.
+  success: () => null,
+};
+
+export function ToastHost(): ReactElement {
+  const { contentInset } = useTabBarLayout();
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={contentInset} />;
+}
+
+function ToastPill({
+  message,
+  action,
+  isError,
+}: ToastOptions & { message?: string }): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.pill}>
+      <Icon
+        name={isError ? "alert-circle" : "checkmark-circle"}
+        color={isError ? "onToast" : "toastAction"}
+      />
+      <Text variant="bodyStrong" color="onToast" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          role="button"
+          label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <Text variant="bodyBold" color="toastAction">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  pill: {
+    width: "80%",
+    maxWidth: 420,
+    minHeight: sizes.input,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: sizes.input / 2,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { alignItems: "center", justifyContent: "center" },
+}));

@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { makeStyles } from "@/theme/makeStyles";
+import { sizes, spacing } from "@/theme/tokens";
+
+import { layoutStyles } from "./layoutStyles";
+
+/** Pins a screen's main button to the bottom edge, or above the keyboard while it is open. */
+export function Footer({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+        <View style={[layoutStyles.column, styles.content]}>{children}</View>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  footer: {
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
+
+import { Button } from "../controls/Button";
+import { Notice } from "../feedback/Notice";
+import type { FormStatus } from "../forms/useSaveForm";
+import { goBack } from "../navigation/goBack";
+import { UnsavedChangesGuard } from "../navigation/UnsavedChangesGuard";
+import { StackScreen, type StackScreenProps } from "./StackScreen";
+
+interface FormScreenProps extends FormStatus, Omit<StackScreenProps, "footer"> {
+  submitLabel?: string;
+  isSubmitDisabled?: boolean;
+  /** Shown above the submit button, such as a total. */
+  footerSummary?: ReactNode;
+  /** Shown beneath the submit button. */
+  secondaryAction?: ReactNode;
+  /** Navigates once isFinished is true and the guard is cleared. Defaults to going back. */
+  onFinished?: () => void;
+}
+
+/** The shell of a form: a pinned submit button, the save error and the unsaved-changes question. */
+export function FormScreen({
+  hasUnsavedChanges,
+  isSaving,
+  isFinished,
+  errorMessage,
+  onSubmit,
+  submitLabel = "Save",
+  isSubmitDisabled,
+  footerSummary,
+  secondaryAction,
+  onFinished = goBack,
+  ...screenProps
+}: FormScreenProps): ReactElement {
+  const leaveScreen = useEffectEvent(onFinished);
+
+  useEffect(() => {
+    if (isFinished) leaveScreen();
+  }, [isFinished]);
+
+  const footer = (
+    <>
+      {footerSummary}
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <Button
+        label={submitLabel}
+        isBusy={isSaving || isFinished}
+        isDisabled={isSubmitDisabled}
+        onPress={onSubmit}
+      />
+      {secondaryAction}
+    </>
+  );
+
+  return (
+    <>
+      <StackScreen isModal footer={footer} {...screenProps} />
+      <UnsavedChangesGuard isEnabled={hasUnsavedChanges && !isFinished} />
+    </>
+  );
+}
