@@ -1,0 +1,1 @@
+export { EditStudentScreen as default } from "@/modules/students/screens/EditStudentScreen";

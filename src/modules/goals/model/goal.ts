@@ -1,0 +1,30 @@
+/** `homeMinutes` counts only logs with isAway = false. */
+export type GoalMetric = "minutes" | "homeMinutes" | "schoolDays";
+
+/** What a goal measures. */
+export interface GoalScope {
+  metric: GoalMetric;
+  /** Null is the overall total. Always null for schoolDays and never null for homeMinutes. */
+  typeId: string | null;
+}
+
+export interface Goal extends GoalScope {
+  /** Null is the default for all students. */
+  studentId: string | null;
+  /** Days for schoolDays, otherwise minutes. */
+  targetValue: number;
+}
+
+export function getScopeKey({ metric, typeId }: GoalScope): string {
+  return `${metric}:${typeId ?? "overall"}`;
+}
+
+/** An override replaces the default of its scope, and a targetValue of 0 means no goal. */
+export function listEffectiveGoals(goals: readonly Goal[], studentId: string): Goal[] {
+  const defaults = goals.filter((goal) => goal.studentId === null);
+  const overrides = goals.filter((goal) => goal.studentId === studentId);
+  const goalsByScope = new Map(
+    [...defaults, ...overrides].map((goal) => [getScopeKey(goal), goal]),
+  );
+  return [...goalsByScope.values()].filter((goal) => goal.targetValue > 0);
+}

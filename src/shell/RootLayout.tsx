@@ -1,0 +1,58 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { ToastHost } from "@/components/feedback/ToastHost";
+import { OverlayHost } from "@/components/overlays/OverlayHost";
+import { usePreference } from "@/modules/preferences/hooks/usePreferences";
+import { ThemeProvider, useTheme } from "@/theme/ThemeProvider";
+
+const MODAL_ROUTE_NAMES = [
+  "logs/new",
+  "logs/day",
+  "logs/[logId]",
+  "students/new",
+  "students/[studentId]/edit",
+  "subjects/new",
+  "subjects/[subjectId]",
+  "school-years/new",
+  "school-years/promotion",
+  "school-years/[schoolYearId]/edit",
+  "school-years/[schoolYearId]/goals",
+];
+
+export function RootLayout(): ReactElement {
+  const appearance = usePreference("appearance");
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider appearance={appearance}>
+          <RootStack />
+          <ToastHost />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RootStack(): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
+    >
+      <Stack.Screen name="(tabs)" />
+      {MODAL_ROUTE_NAMES.map((name) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          options={{ presentation: "fullScreenModal", animation: "slide_from_bottom" }}
+        />
+      ))}
+    </Stack>
+  );
+}
