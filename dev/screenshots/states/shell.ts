@@ -1,0 +1,7 @@
+import type { ScreenState } from "../screenState";
+
+export const screenStates: ScreenState[] = [
+  { name: "shell-startup-error", faults: ["databaseOpen"] },
+  { name: "shell-newer-database", faults: ["databaseVersion"] },
+  { name: "shell-unknown-route", route: "/missing" },
+];

@@ -1,0 +1,25 @@
+export type FaultName =
+  | "databaseOpen"
+  | "databaseVersion"
+  | "databaseRead"
+  | "databaseWrite"
+  | "databaseDelay"
+  | "fileWrite"
+  | "mail"
+  | "preferences"
+  | "sharing";
+
+declare global {
+  interface Window {
+    /** The failures that the stand-ins simulate. Initialized from `?fault=NAME`. */
+    previewFaults: string[];
+  }
+}
+
+export function isFaultEnabled(faultName: FaultName): boolean {
+  return window.previewFaults.includes(faultName);
+}
+
+export function throwIfFaultEnabled(faultName: FaultName): void {
+  if (isFaultEnabled(faultName)) throw new Error(`Simulated fault ${faultName}`);
+}
