@@ -10,6 +10,20 @@ export function listStudentGrades(reader: Reader): Promise<StudentGrade[]> {
   return reader.select().from(studentGrades);
 }
 
+/** Inserts the grade, or replaces the one stored for that student and school year. */
+export async function setStudentGrade(
+  transaction: Transaction,
+  studentGrade: StudentGrade,
+): Promise<void> {
+  await transaction
+    .insert(studentGrades)
+    .values(studentGrade)
+    .onConflictDoUpdate({
+      target: [studentGrades.studentId, studentGrades.schoolYearId],
+      set: { gradeLevel: studentGrade.gradeLevel },
+    });
+}
+
 /** Stores student.gradeLevel for each past year that has no grade for that student yet. */
 export async function preservePastGrades(
   transaction: Transaction,

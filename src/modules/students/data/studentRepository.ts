@@ -53,3 +53,16 @@ export async function updateStudent(
   if (values.gradeLevel !== student.gradeLevel) await preservePastGrades(transaction, student);
   await transaction.update(students).set(values).where(eq(students.id, studentId));
 }
+
+export async function setStudentArchived(
+  transaction: Transaction,
+  studentId: string,
+  isArchived: boolean,
+): Promise<void> {
+  await transaction.update(students).set({ isArchived }).where(eq(students.id, studentId));
+}
+
+/** Cascades to the student's logs, schedule items, goal overrides, days off and stored grades. */
+export async function deleteStudent(transaction: Transaction, studentId: string): Promise<void> {
+  await transaction.delete(students).where(eq(students.id, studentId));
+}
