@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { AddSchoolYearScreen as default } from "@/modules/schoolYearTransition/screens/AddSchoolYearScreen";

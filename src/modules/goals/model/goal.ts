@@ -15,6 +15,12 @@ export interface Goal extends GoalScope {
   targetValue: number;
 }
 
+/** The goals of one school year, with the minimum that its schoolDays goals depend on. */
+export interface YearGoals {
+  goals: Goal[];
+  minimumDayMinutes: number | null;
+}
+
 export function getScopeKey({ metric, typeId }: GoalScope): string {
   return `${metric}:${typeId ?? "overall"}`;
 }

@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 
-import { insertRows } from "@/database/bulk";
+import { insertRows, isInList } from "@/database/bulk";
 import type { Reader, Transaction } from "@/database/database";
 import { daysOff } from "@/database/schema";
 
@@ -21,4 +21,11 @@ export async function createDaysOff(
   const rows = inputs.map((input) => ({ ...input, id: transaction.generateId() }));
   await insertRows(transaction, daysOff, rows);
   return rows;
+}
+
+export async function deleteDaysOff(
+  transaction: Transaction,
+  dayOffIds: readonly string[],
+): Promise<void> {
+  await transaction.delete(daysOff).where(isInList(daysOff.id, dayOffIds));
 }
