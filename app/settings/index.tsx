@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { SettingsScreen as default } from "@/modules/settings/screens/SettingsScreen";

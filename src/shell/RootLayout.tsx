@@ -18,6 +18,7 @@ const MODAL_ROUTE_NAMES = [
   "subjects/[subjectId]",
   "school-years/new",
   "school-years/promotion",
+  "school-years/[schoolYearId]/day-off",
   "school-years/[schoolYearId]/edit",
   "school-years/[schoolYearId]/goals",
 ];

@@ -5,6 +5,8 @@ import type { ReactElement } from "react";
 import { TabBar } from "@/components/navigation/TabBar";
 import type { Tab } from "@/components/navigation/TabCapsule";
 
+import { InvalidPreferencesDialog } from "./InvalidPreferencesDialog";
+
 const TABS: readonly Tab[] = [
   { routeName: "index", label: "Dashboard", icon: "home" },
   { routeName: "history", label: "History", icon: "time" },
@@ -13,20 +15,23 @@ const TABS: readonly Tab[] = [
 
 export function TabsLayout(): ReactElement {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state, navigation }) => (
-        <TabBar
-          tabs={TABS}
-          selectedIndex={state.index}
-          onSelect={(tab) => navigation.navigate(tab.routeName)}
-          action={{ label: "Log activity", onPress: () => router.navigate("/logs/new") }}
-        />
-      )}
-    >
-      {TABS.map(({ routeName }) => (
-        <Tabs.Screen key={routeName} name={routeName} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) => (
+          <TabBar
+            tabs={TABS}
+            selectedIndex={state.index}
+            onSelect={(tab) => navigation.navigate(tab.routeName)}
+            action={{ label: "Log activity", onPress: () => router.navigate("/logs/new") }}
+          />
+        )}
+      >
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+      <InvalidPreferencesDialog />
+    </>
   );
 }
