@@ -1,10 +1,11 @@
-import { and, between, eq, inArray, type SQL, sql, sum } from "drizzle-orm";
+import { and, between, count, eq, gte, inArray, type SQL, sql, sum } from "drizzle-orm";
 
 import type { Reader } from "@/database/database";
 import { activityLogs, subjects } from "@/database/schema";
 import type { DateRange } from "@/lib/localDate";
+import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 
-import type { DailyTotal, SubjectTotal } from "../model/totals";
+import { type DailyTotal, getSchoolDayThreshold, type SubjectTotal } from "../model/totals";
 
 const totalMinutes = sum(activityLogs.durationMinutes).mapWith(Number);
 
@@ -41,6 +42,26 @@ export function listDailyTotals(
     .where(matchLogs(studentIds, range))
     .groupBy(activityLogs.studentId, activityLogs.date)
     .orderBy(activityLogs.studentId, activityLogs.date);
+}
+
+/** Maps each studentId that has a school day in schoolYear to its number of school days. */
+export async function countSchoolDays(
+  reader: Reader,
+  studentIds: readonly string[],
+  schoolYear: SchoolYear,
+): Promise<Map<string, number>> {
+  const schoolDays = reader
+    .select({ studentId: activityLogs.studentId })
+    .from(activityLogs)
+    .where(matchLogs(studentIds, schoolYear))
+    .groupBy(activityLogs.studentId, activityLogs.date)
+    .having(gte(totalMinutes, getSchoolDayThreshold(schoolYear.minimumDayMinutes)))
+    .as("school_days");
+  const rows = await reader
+    .select({ studentId: schoolDays.studentId, dayCount: count() })
+    .from(schoolDays)
+    .groupBy(schoolDays.studentId);
+  return new Map(rows.map(({ studentId, dayCount }) => [studentId, dayCount]));
 }
 
 /** Naming the students lets SQLite read only the covering index activity_logs_student_totals. */

@@ -28,6 +28,11 @@ export function sumTypeMinutes(
   return sumBy(matchingTotals, (total) => total[column]);
 }
 
+/** Without a minimumDayMinutes, any log makes a date a school day. */
+export function getSchoolDayThreshold(minimumDayMinutes: number | null): number {
+  return minimumDayMinutes ?? 1;
+}
+
 export function isSchoolDay(totalMinutes: number, minimumDayMinutes: number | null): boolean {
-  return totalMinutes >= (minimumDayMinutes ?? 1);
+  return totalMinutes >= getSchoolDayThreshold(minimumDayMinutes);
 }

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ProgressBar } from "@/components/content/ProgressBar";
+import { Text } from "@/components/content/Text";
+import { formatHours } from "@/lib/duration";
+import { formatNumber } from "@/lib/numberFormat";
+import { spacing } from "@/theme/tokens";
+
+import { formatGoalProgress } from "../model/progressFormat";
+import type { ScopeProgress } from "../model/studentProgress";
+
+interface ScopeProgressRowProps {
+  scope: ScopeProgress;
+  studentName: string;
+}
+
+/** A goal's figures above its bar. A scope without a goal shows its hours and no bar. */
+export function ScopeProgressRow({ scope, studentName }: ScopeProgressRowProps): ReactElement {
+  const { label, totalMinutes, goal } = scope;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <Text variant="bodyStrong" style={styles.label}>
+          {label}
+        </Text>
+        <View style={styles.figures}>
+          <Text variant="secondary" style={styles.amount}>
+            {goal ? formatGoalProgress(goal) : formatHours(totalMinutes)}
+          </Text>
+          {goal && <Text variant="bodyStrong">{`${formatNumber(goal.percent)}%`}</Text>}
+        </View>
+      </View>
+      {goal && (
+        <ProgressBar
+          label={`${label} for ${studentName}`}
+          percent={goal.percent}
+          color={goal.typeId === null ? "primary" : "secondaryBar"}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6 },
+  text: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1 },
+  figures: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.md },
+  amount: { flexShrink: 1 },
+});
