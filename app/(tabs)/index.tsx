@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { DashboardScreen as default } from "@/modules/dashboard/screens/DashboardScreen";

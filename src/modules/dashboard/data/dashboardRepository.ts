@@ -1,0 +1,61 @@
+import type { Reader } from "@/database/database";
+import { activityLogs, subjects } from "@/database/schema";
+import type { LocalDate } from "@/lib/localDate";
+import { countRecentUnloggedDates } from "@/modules/logs/data/backfillRepository";
+import { getFamilyDayStatus } from "@/modules/logs/data/logDayRepository";
+import { loadYearRecords } from "@/modules/progress/data/yearRecordsRepository";
+import { calculateStudentProgress } from "@/modules/progress/model/studentProgress";
+import { listActiveScheduleItems } from "@/modules/schedules/data/scheduleRepository";
+import { listSchoolYears } from "@/modules/schoolYears/data/schoolYearRepository";
+import { findActiveYear, type SchoolYear } from "@/modules/schoolYears/model/schoolYear";
+import { listStudents } from "@/modules/students/data/studentRepository";
+import type { Student } from "@/modules/students/model/student";
+
+import type { Dashboard, FamilySummary } from "../model/dashboard";
+
+export async function loadDashboard(reader: Reader, today: LocalDate): Promise<Dashboard> {
+  const allStudents = await listStudents(reader);
+  const schoolYears = await listSchoolYears(reader);
+  const subjectCount = await reader.$count(subjects);
+  const activeYear = findActiveYear(schoolYears);
+
+  const isSetupComplete = activeYear !== null && allStudents.length > 0 && subjectCount > 0;
+  if (!isSetupComplete && !(await hasLogs(reader))) {
+    return { kind: "setup", activeYear, studentCount: allStudents.length, subjectCount };
+  }
+  const students = allStudents.filter(({ isArchived }) => !isArchived);
+  return loadFamilySummary(reader, students, schoolYears, today);
+}
+
+async function loadFamilySummary(
+  reader: Reader,
+  students: readonly Student[],
+  schoolYears: SchoolYear[],
+  today: LocalDate,
+): Promise<FamilySummary> {
+  const studentIds = students.map(({ id }) => id);
+  const activeYear = findActiveYear(schoolYears);
+  const records = activeYear && (await loadYearRecords(reader, studentIds, activeYear));
+  const scheduleItems = records?.scheduleItems ?? (await listActiveScheduleItems(reader));
+
+  return {
+    kind: "family",
+    schoolYears,
+    studentSummaries: students.map((student) => ({
+      student,
+      progress: records && calculateStudentProgress(records, student.id, today),
+    })),
+    familyDayStatus:
+      students.length > 1
+        ? await getFamilyDayStatus(reader, { studentIds, scheduleItems, date: today })
+        : null,
+    unloggedDateCount: records
+      ? await countRecentUnloggedDates(reader, { ...records, studentIds, today })
+      : 0,
+  };
+}
+
+async function hasLogs(reader: Reader): Promise<boolean> {
+  const rows = await reader.select({ id: activityLogs.id }).from(activityLogs).limit(1);
+  return rows.length > 0;
+}
