@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { EditSubjectScreen as default } from "@/modules/subjects/screens/EditSubjectScreen";

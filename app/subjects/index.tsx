@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { SubjectsScreen as default } from "@/modules/subjects/screens/SubjectsScreen";

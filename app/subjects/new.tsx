@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { AddSubjectScreen as default } from "@/modules/subjects/screens/AddSubjectScreen";

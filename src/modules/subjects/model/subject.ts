@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { TableRow } from "@/database/tables";
 import { groupBy } from "@/lib/collections";
-import { getNameKey, nameSchema } from "@/lib/names";
+import { assertUniqueName, getNameKey, nameSchema } from "@/lib/names";
 import { ACCENT_OPTIONS, getAccentColorAt } from "@/theme/accents";
 
 export type SubjectType = TableRow<"subjectTypes">;
@@ -22,6 +22,19 @@ export const subjectInputSchema = z.object({
   color: z.string().regex(/^#[0-9A-F]{6}$/, "Choose a color."),
 });
 export type SubjectInput = z.infer<typeof subjectInputSchema>;
+
+/** An archived subject keeps its name, so that restoring it cannot create a duplicate. */
+export function assertUniqueSubjectName(
+  subjectsOfType: readonly TableRow<"subjects">[],
+  name: string,
+): void {
+  assertUniqueName(
+    subjectsOfType.filter(({ isArchived }) => isArchived),
+    name,
+    "An archived subject has this name. You can restore it in Subjects & Types.",
+  );
+  assertUniqueName(subjectsOfType, name, "This type already has a subject with this name.");
+}
 
 export function addDisplayNames(subjects: readonly Omit<Subject, "displayName">[]): Subject[] {
   const subjectsByName = groupBy(subjects, (subject) => getNameKey(subject.name));
