@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { GoalsScreen as default } from "@/modules/goals/screens/GoalsScreen";
