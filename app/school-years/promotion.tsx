@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { PromotionScreen as default } from "@/modules/schoolYearTransition/screens/PromotionScreen";

@@ -1,4 +1,4 @@
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, lte } from "drizzle-orm";
 
 import type { Reader, Transaction } from "@/database/database";
 import { quarters, schoolYears } from "@/database/schema";
@@ -91,11 +91,15 @@ export function setMinimumDayMinutes(
   return updateColumns(transaction, schoolYearId, { minimumDayMinutes });
 }
 
-export function clearPendingPromotion(
+/** Also clears earlier years, since students cannot move up into a year that they have passed. */
+export async function clearPendingPromotions(
   transaction: Transaction,
-  schoolYearId: string,
+  { startDate }: SchoolYear,
 ): Promise<void> {
-  return updateColumns(transaction, schoolYearId, { isPromotionPending: false });
+  await transaction
+    .update(schoolYears)
+    .set({ isPromotionPending: false })
+    .where(lte(schoolYears.startDate, startDate));
 }
 
 /** Keeps the logs. The year containing today, or else the latest, replaces a deleted active year. */
