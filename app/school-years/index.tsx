@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { SchoolYearsScreen as default } from "@/modules/schoolYearOverview/screens/SchoolYearsScreen";

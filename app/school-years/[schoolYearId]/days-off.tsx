@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { DaysOffScreen as default } from "@/modules/schoolYearOverview/screens/DaysOffScreen";

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { EditSchoolYearScreen as default } from "@/modules/schoolYearOverview/screens/EditSchoolYearScreen";

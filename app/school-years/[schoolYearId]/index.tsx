@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { SchoolYearDetailScreen as default } from "@/modules/schoolYearOverview/screens/SchoolYearDetailScreen";

@@ -3,8 +3,11 @@ import { eq } from "drizzle-orm";
 import { insertRows, isInList } from "@/database/bulk";
 import type { Reader, Transaction } from "@/database/database";
 import { daysOff } from "@/database/schema";
+import { formatDateRange } from "@/lib/dateFormat";
+import { ValidationError } from "@/lib/errors";
 
-import type { DayOff } from "../model/dayOff";
+import { type DayOff, isWithinYear } from "../model/dayOff";
+import { getSchoolYear } from "./schoolYearRepository";
 
 export function listDaysOff(reader: Reader, schoolYearId: string): Promise<DayOff[]> {
   return reader
@@ -21,6 +24,29 @@ export async function createDaysOff(
   const rows = inputs.map((input) => ({ ...input, id: transaction.generateId() }));
   await insertRows(transaction, daysOff, rows);
   return rows;
+}
+
+/** Updates the row with id dayOffId, or inserts one when dayOffId is null. */
+export async function saveDayOff(
+  transaction: Transaction,
+  dayOffId: string | null,
+  values: Omit<DayOff, "id">,
+): Promise<void> {
+  const schoolYear = await getSchoolYear(transaction, values.schoolYearId);
+  if (!isWithinYear(values, schoolYear)) {
+    throw new ValidationError(
+      `Range ${values.startDate}..${values.endDate} is outside school year ${schoolYear.id}`,
+      {
+        userMessage: `Choose dates within ${schoolYear.name} (${formatDateRange(schoolYear)}).`,
+        fieldName: "endDate",
+      },
+    );
+  }
+
+  await transaction
+    .insert(daysOff)
+    .values({ ...values, id: dayOffId ?? transaction.generateId() })
+    .onConflictDoUpdate({ target: daysOff.id, set: values });
 }
 
 export async function deleteDaysOff(
