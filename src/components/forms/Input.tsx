@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, use, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
 
 import { makeStyles } from "@/theme/makeStyles";
@@ -7,7 +7,7 @@ import { useTheme } from "@/theme/ThemeProvider";
 import { fontScaleLimits, radii, sizes, spacing, typography } from "@/theme/tokens";
 
 import { Text } from "../content/Text";
-import { IsInSheetContext } from "../overlays/Sheet";
+import { useIsInSheet } from "../overlays/SheetContext";
 
 export interface InputProps extends Omit<
   TextInputProps,
@@ -39,7 +39,7 @@ export function Input({
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
-  const InputComponent = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const InputComponent = useIsInSheet() ? BottomSheetTextInput : TextInput;
   const isMultiline = inputProps.multiline;
 
   return (

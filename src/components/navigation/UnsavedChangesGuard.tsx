@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useState } from "react";
 
-import { Dialog } from "../overlays/Dialog";
+import { DiscardChangesDialog } from "../overlays/DiscardChangesDialog";
 
 /** While isEnabled, asks before any navigation removes the current route. */
 export function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }): ReactElement | null {
@@ -17,13 +17,8 @@ export function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }): Reac
 
   if (!blockedAction) return null;
   return (
-    <Dialog
-      title="Discard your changes?"
-      message="What you entered here hasn't been saved."
-      actions={[
-        { label: "Discard", variant: "danger", onPress: () => discardChanges(blockedAction) },
-      ]}
-      cancelLabel="Keep editing"
+    <DiscardChangesDialog
+      onDiscard={() => discardChanges(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />
   );

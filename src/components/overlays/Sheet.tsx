@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { createContext, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,9 +9,9 @@ import { radii, sizes, spacing } from "@/theme/tokens";
 import { Text } from "../content/Text";
 import { IconButton } from "../controls/IconButton";
 import { Backdrop } from "./Backdrop";
+import { DiscardChangesDialog } from "./DiscardChangesDialog";
 import { Overlay } from "./Overlay";
-
-export const IsInSheetContext = createContext(false);
+import { SheetContext } from "./SheetContext";
 
 interface SheetProps {
   title: string;
@@ -26,35 +26,47 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useSafeAreaFrame().width - sizes.contentWidth) / 2);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (hasUnsavedChanges) setIsConfirmingDiscard(true);
+    else onClose();
+  }
 
   return (
-    <Overlay label={title} onClose={onClose}>
-      <Backdrop onPress={onClose} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose
-        keyboardBlurBehavior="restore"
-        topInset={insets.top + spacing.xl}
-        backgroundComponent={null}
-        handleComponent={SheetHandle}
-        style={[styles.sheet, { marginHorizontal }]}
-        onClose={onClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-            <View style={styles.header}>
-              <Text role="heading" variant="title" isCompact style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" variant="tinted" onPress={onClose} />
+    <>
+      <Overlay label={title} onClose={requestClose}>
+        <Backdrop onPress={requestClose} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.xl}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          style={[styles.sheet, { marginHorizontal }]}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              <View style={styles.header}>
+                <Text role="heading" variant="title" isCompact style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" variant="tinted" onPress={requestClose} />
+              </View>
+              <SheetContext value={setHasUnsavedChanges}>{children}</SheetContext>
             </View>
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </Overlay>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Overlay>
+      {isConfirmingDiscard && (
+        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
   );
 }
 
