@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { EditLogScreen as default } from "@/modules/logs/screens/EditLogScreen";

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { LogActivityScreen as default } from "@/modules/logs/screens/LogActivityScreen";

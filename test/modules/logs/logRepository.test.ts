@@ -120,6 +120,14 @@ describe("updateLog", () => {
   });
 });
 
+describe("deleteLogs", () => {
+  test("is atomic", async () => {
+    await expectAtomicWrite(createFullDaySeed(), (transaction) =>
+      deleteLogs(transaction, ["first", "second"]),
+    );
+  });
+});
+
 describe("revertLogChange", () => {
   const operations = {
     create: (transaction) => createLogs(transaction, [buildLog({ studentId: "ben" })]),

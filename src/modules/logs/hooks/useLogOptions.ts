@@ -1,0 +1,10 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import { useDatabaseQuery } from "@/database/useDatabaseQuery";
+
+import { getLogOptions } from "../data/logOptionsRepository";
+import type { LogOptions } from "../model/logOptions";
+
+export function useLogOptions(): UseQueryResult<LogOptions> {
+  return useDatabaseQuery(["logOptions"], getLogOptions);
+}

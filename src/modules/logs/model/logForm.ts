@@ -1,0 +1,61 @@
+import { z } from "zod";
+
+import { durationSchema } from "@/lib/duration";
+import { isLocalDate, type LocalDate, localDateSchema } from "@/lib/localDate";
+
+import { type ActivityLog, getMaximumLogDate, type LogInput, noteSchema } from "./activityLog";
+import { listSelectableRecords, type LogOptions } from "./logOptions";
+
+export const logFormSchema = z.object({
+  studentIds: z.array(z.string()).pipe(z.array(z.string()).nonempty("Choose a student.")),
+  subjectId: z.string().min(1, "Choose a subject."),
+  durationMinutes: durationSchema,
+  date: localDateSchema,
+  note: noteSchema,
+  isAway: z.boolean(),
+});
+
+export type LogFormValues = z.input<typeof logFormSchema>;
+export type LogFormOutput = z.output<typeof logFormSchema>;
+
+interface NewLogContext {
+  /** In order of precedence. An id that is unknown or archived is skipped. */
+  preferredStudentIds: readonly (string | null | undefined)[];
+  /** Replaced by today unless it is a valid log date. */
+  requestedDate: string | undefined;
+  today: LocalDate;
+}
+
+export function buildNewLogValues(
+  options: Pick<LogOptions, "students" | "subjects">,
+  { preferredStudentIds, requestedDate = "", today }: NewLogContext,
+): LogFormValues {
+  const students = listSelectableRecords(options.students);
+  const studentId =
+    preferredStudentIds.find((preferredId) => students.some(({ id }) => id === preferredId)) ??
+    getOnlyId(students);
+  const isDateValid = isLocalDate(requestedDate) && requestedDate <= getMaximumLogDate(today);
+
+  return {
+    studentIds: studentId ? [studentId] : [],
+    subjectId: getOnlyId(listSelectableRecords(options.subjects)) ?? "",
+    durationMinutes: 0,
+    date: isDateValid ? requestedDate : today,
+    note: "",
+    isAway: false,
+  };
+}
+
+export function toLogFormValues(log: ActivityLog): LogFormValues {
+  const { studentId, subjectId, durationMinutes, date, note, isAway } = log;
+  return { studentIds: [studentId], subjectId, durationMinutes, date, note: note ?? "", isAway };
+}
+
+/** One manual log for each selected student. */
+export function toLogInputs({ studentIds, ...values }: LogFormOutput): LogInput[] {
+  return studentIds.map((studentId) => ({ ...values, studentId, source: "manual" }));
+}
+
+function getOnlyId(records: readonly { id: string }[]): string | undefined {
+  return records.length === 1 ? records[0]?.id : undefined;
+}

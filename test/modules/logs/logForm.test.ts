@@ -1,0 +1,52 @@
+import { buildNewLogValues } from "@/modules/logs/model/logForm";
+
+import { buildStudent, buildSubject } from "../../support/seeds";
+
+const ada = buildStudent();
+const ben = buildStudent({ name: "Ben" });
+const archivedCora = buildStudent({ name: "Cora", isArchived: true });
+
+function buildValues({
+  students = [ada, ben, archivedCora],
+  subjects = [buildSubject()],
+  ...context
+}) {
+  return buildNewLogValues(
+    { students, subjects },
+    { preferredStudentIds: [], requestedDate: undefined, today: "2027-01-07", ...context },
+  );
+}
+
+test.each([
+  [["ben", "ada"], ["ben"]],
+  [[undefined, "ada"], ["ada"]],
+  [["cora", "ada"], ["ada"]],
+  [["missing", null], []],
+])("preferredStudentIds %j preselects %j", (preferredStudentIds, expectedIds) => {
+  expect(buildValues({ preferredStudentIds }).studentIds).toEqual(expectedIds);
+});
+
+test("preselects the only student who is not archived", () => {
+  expect(buildValues({ students: [ben, archivedCora] }).studentIds).toEqual(["ben"]);
+});
+
+test("preselects the only subject", () => {
+  expect(buildValues({}).subjectId).toBe("math");
+});
+
+test("preselects no subject among several", () => {
+  const subjects = [buildSubject(), buildSubject({ name: "Art" })];
+
+  expect(buildValues({ subjects }).subjectId).toBe("");
+});
+
+test.each([
+  ["2026-12-25", "2026-12-25"],
+  ["2027-01-08", "2027-01-08"],
+  ["2027-01-09", "2027-01-07"],
+  ["2026-02-31", "2027-01-07"],
+  ["yesterday", "2027-01-07"],
+  [undefined, "2027-01-07"],
+])("requestedDate %p gives %s", (requestedDate, expectedDate) => {
+  expect(buildValues({ requestedDate }).date).toBe(expectedDate);
+});
