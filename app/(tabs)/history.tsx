@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { HistoryScreen as default } from "@/modules/logs/screens/HistoryScreen";

@@ -16,7 +16,8 @@ export function openHistory({ date, studentId }: OpenHistoryOptions): void {
   const dateRange = { startDate: date, endDate: date };
   useHistoryFilterStore.getState().updateFilters({ ...EMPTY_FILTERS, studentId, dateRange });
 
-  // From a pushed screen, navigate would push a second copy of the tabs.
-  if (router.canDismiss()) router.dismissTo("/history");
-  else router.navigate("/history");
+  // From a pushed screen, navigate alone pushes a second copy of the tabs. From a tab, dismissTo
+  // does nothing. canDismiss cannot select between them, because it is false after a deep link.
+  router.dismissTo("/history");
+  router.navigate("/history");
 }
