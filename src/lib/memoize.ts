@@ -1,0 +1,14 @@
+/** Calls compute once per distinct key. The cache lives as long as the returned function. */
+export function memoize<Key, Value extends NonNullable<unknown> | null>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}

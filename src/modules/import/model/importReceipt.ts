@@ -1,0 +1,13 @@
+import type { StudentGrade } from "@/modules/students/model/studentGrade";
+
+/** Everything that one import created, sufficient to undo it. */
+export interface ImportReceipt {
+  /** An ISO timestamp. Logs created from then on are not the import's. */
+  finishedAt: string;
+  logIds: string[];
+  studentIds: string[];
+  subjectIds: string[];
+  subjectTypeIds: string[];
+  schoolYearIds: string[];
+  studentGrades: StudentGrade[];
+}

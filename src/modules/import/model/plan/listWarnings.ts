@@ -1,0 +1,49 @@
+import { groupBy } from "@/lib/collections";
+import { formatGradeLevel } from "@/lib/gradeLevel";
+import { getNameKey } from "@/lib/names";
+
+import { UNNAMED } from "../entries/entry";
+import { quoteCell } from "../entries/skippedRow";
+import type { ImportPlan } from "./buildImportPlan";
+import { listGradesIn } from "./gradePeriods";
+
+/** Ambiguities that no answer in the preview resolves. */
+export function listWarnings(headers: readonly string[], plan: ImportPlan): string[] {
+  const hasTablesWithoutStudent = plan.file.hasRepeatedHeader && plan.studentsByKey.has(UNNAMED);
+  return [
+    ...(hasTablesWithoutStudent
+      ? [
+          "This file has several tables, and all of them will go to one student. If they are for different students, save each as its own file.",
+        ]
+      : []),
+    ...listRepeatedColumnWarnings(headers, plan),
+    ...listMixedGradeWarnings(plan),
+  ];
+}
+
+/** Tables side by side, often one per student, repeat their headers. */
+function listRepeatedColumnWarnings(headers: readonly string[], { file }: ImportPlan): string[] {
+  const columns = headers.map((header, index) => ({ header, role: file.roles[index] }));
+  for (const [nameKey, namesakes] of groupBy(columns, ({ header }) => getNameKey(header))) {
+    const [firstUsed, secondUsed] = namesakes.filter(({ role }) => role !== "ignored");
+    if (nameKey === "" || namesakes.length < 2 || !firstUsed) continue;
+    const outcome = secondUsed ? "all of them count for the same student" : "only one is read";
+    return [
+      `More than one column is headed ${quoteCell(firstUsed.header)}, and ${outcome}. You can change this under Columns.`,
+    ];
+  }
+  return [];
+}
+
+function listMixedGradeWarnings({ gradePeriods, family, suggestedYears }: ImportPlan): string[] {
+  for (const [student, periods] of gradePeriods) {
+    for (const year of [...family.schoolYears, ...suggestedYears]) {
+      const gradeNames = listGradesIn(periods, year).map(formatGradeLevel);
+      if (gradeNames.length > 1)
+        return [
+          `${student.name} has both ${gradeNames[0]} and ${gradeNames[1]} in ${year.name}. A school year keeps one grade, which you can correct on the student's page.`,
+        ];
+    }
+  }
+  return [];
+}

@@ -1,0 +1,97 @@
+import { findByName } from "@/lib/names";
+
+import { isLikelyDate } from "../cells/dateCell";
+import { isCheckMark, isDurationText } from "../cells/durationCell";
+import { parseGradeLevel } from "../cells/gradeCell";
+import { type ColumnRole, hasTimeColumn } from "./columnRoles";
+import { canNameSubject, type FieldRole, HEADER_KEYS, parseHeader } from "./headerNames";
+import { listDistinctValues, type Table } from "./table";
+
+const SAMPLE_ROW_COUNT = 200;
+
+/** One role per column, from its header and, where the header does not decide, its values. */
+export function detectColumnRoles(
+  table: Table,
+  students: readonly { name: string }[],
+): ColumnRole[] {
+  const roles = matchHeaders(table);
+
+  if (!roles.includes("date") && !hasDates(table, roles.indexOf("startTime"))) {
+    const dateIndex = roles.findIndex(
+      (role, index) => role === "ignored" && hasDates(table, index),
+    );
+    if (dateIndex >= 0) roles[dateIndex] = "date";
+  }
+
+  if (roles.includes("subject") && hasTimeColumn(roles)) return roles;
+  const wideRoles = roles.map((role, index) =>
+    role === "ignored" ? detectNamedTimeRole(table, index, roles, students) : role,
+  );
+  // Beside several subject columns, "Hours" is their total. Beside one, that one is a count.
+  const namedColumnCount = wideRoles.filter((role, index) => role !== roles[index]).length;
+  if (namedColumnCount < (hasTimeColumn(roles) ? 2 : 1)) return roles;
+  return wideRoles.map((role) =>
+    ["minutes", "hours", "duration"].includes(role) ? "ignored" : role,
+  );
+}
+
+function matchHeaders(table: Table): ColumnRole[] {
+  const keys = table.headers.map(getMatchKey);
+  const roles = keys.map((): ColumnRole => "ignored");
+
+  function canAssignRole(role: FieldRole, columnIndex: number): boolean {
+    if (roles[columnIndex] !== "ignored") return false;
+    const key = keys[columnIndex];
+    // "Day" often holds a weekday or a day count, and "Grade" a score.
+    if (role === "date") return key === "date" || hasDates(table, columnIndex);
+    if (role === "grade")
+      return isMajority(table, columnIndex, (text) => parseGradeLevel(text) !== null);
+    // Beside Minutes or Hours, "Time" is a time of day and "Total" a running total.
+    return (key !== "time" && key !== "total") || !hasTimeColumn(roles);
+  }
+
+  for (const role of Object.keys(HEADER_KEYS) as FieldRole[]) {
+    const columnIndex = HEADER_KEYS[role]
+      .map((key) => keys.indexOf(key))
+      .find((index) => canAssignRole(role, index));
+    if (columnIndex !== undefined) roles[columnIndex] = role;
+  }
+  return roles;
+}
+
+/** "Time (min)" matches as "Minutes". */
+function getMatchKey(header: string): string {
+  const { key, unit } = parseHeader(header);
+  if (key === "total" || !HEADER_KEYS.duration.includes(key)) return key;
+  if (unit === "minutes") return "minute";
+  return unit === "hours" ? "hour" : key;
+}
+
+function detectNamedTimeRole(
+  table: Table,
+  columnIndex: number,
+  roles: readonly ColumnRole[],
+  students: readonly { name: string }[],
+): ColumnRole {
+  const header = parseHeader(table.headers[columnIndex] ?? "");
+  if (!canNameSubject(header)) return "ignored";
+
+  const values = listDistinctValues(table.rows, [columnIndex]);
+  if (!values.some((text) => isDurationText(text) || isCheckMark(text))) return "ignored";
+  if (!roles.includes("student") && findByName(students, header.name)) return "studentTime";
+  return roles.includes("subject") ? "ignored" : "subjectTime";
+}
+
+function hasDates(table: Table, columnIndex: number): boolean {
+  return isMajority(table, columnIndex, isLikelyDate);
+}
+
+/** True when at least half of the column's distinct sample values match. */
+function isMajority(
+  table: Table,
+  columnIndex: number,
+  isMatch: (text: string) => boolean,
+): boolean {
+  const values = listDistinctValues(table.rows.slice(0, SAMPLE_ROW_COUNT), [columnIndex]);
+  return values.length > 0 && values.filter(isMatch).length * 2 >= values.length;
+}
