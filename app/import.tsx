@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { ImportScreen as default } from "@/modules/import/screens/ImportScreen";

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+
+import { Row } from "@/components/rows/Row";
+import { formatDuration } from "@/lib/duration";
+
+import { UNNAMED } from "../model/entries/entry";
+import type { ImportChoices } from "../model/importChoices";
+import type { PreviewSubject } from "../model/importPreview";
+import { MISSING_NAME_PROMPTS } from "../model/plan/findImportBlocker";
+import { ExpandableRowGroup } from "./ExpandableRowGroup";
+
+interface SubjectListProps {
+  subjects: readonly PreviewSubject[];
+  choices: ImportChoices["subjects"];
+  onEdit: (key: string) => void;
+}
+
+/** The subjects that the import creates or that the parent chose. Other subjects need no check. */
+export function SubjectList({ subjects, choices, onEdit }: SubjectListProps): ReactElement {
+  const listedSubjects = subjects.filter(
+    ({ key, existingSubject, totalMinutes }) =>
+      (!existingSubject && totalMinutes > 0) ||
+      key === UNNAMED ||
+      choices.some((choice) => choice.key === key),
+  );
+
+  return (
+    <ExpandableRowGroup
+      label="Subjects"
+      items={listedSubjects}
+      renderRow={({ key, name, typeName, existingSubject, totalMinutes }) =>
+        name === UNNAMED ? (
+          <Row
+            key={key}
+            icon="help"
+            tone="warning"
+            title={MISSING_NAME_PROMPTS.subject}
+            subtitle="The file doesn't say."
+            onPress={() => onEdit(key)}
+          />
+        ) : (
+          <Row
+            key={key}
+            icon="book"
+            title={name}
+            subtitle={existingSubject ? typeName : `New · ${typeName}`}
+            value={formatDuration(totalMinutes)}
+            onPress={() => onEdit(key)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useState } from "react";
+
+import { showToast } from "@/components/feedback/toast";
+import { useDatabaseWrite } from "@/database/useDatabaseWrite";
+import { useToday } from "@/hooks/TodayProvider";
+import type { AsyncAction } from "@/hooks/useAsyncAction";
+
+import { importSpreadsheet } from "../data/importRepository";
+import { undoImport } from "../data/undoImport";
+import type { ImportChoices } from "../model/importChoices";
+import type { ImportPreview } from "../model/importPreview";
+import type { ImportReceipt } from "../model/importReceipt";
+import type { Table } from "../model/table/table";
+
+interface ImportState {
+  /** Takes the preview that the parent confirmed. */
+  write: AsyncAction<ImportPreview>;
+  undo: AsyncAction<ImportReceipt>;
+  progressPercent: number;
+  /** Null before the import and after its undo. */
+  result: { preview: ImportPreview; receipt: ImportReceipt } | null;
+}
+
+export function useImport(table: Table, choices: ImportChoices): ImportState {
+  const today = useToday();
+  const [progressPercent, setProgressPercent] = useState(0);
+  const [result, setResult] = useState<ImportState["result"]>(null);
+
+  const write = useDatabaseWrite(
+    (transaction, { logCount }: ImportPreview) =>
+      importSpreadsheet(transaction, { table, choices, today }, (insertedRowCount) =>
+        setProgressPercent(Math.floor((insertedRowCount * 100) / logCount)),
+      ),
+    {
+      onSuccess(receipt, preview) {
+        setResult({ preview, receipt });
+        setProgressPercent(0);
+      },
+      onError: () => setProgressPercent(0),
+    },
+  );
+  const undo = useDatabaseWrite(undoImport, {
+    onSuccess() {
+      setResult(null);
+      showToast("Import undone");
+    },
+  });
+
+  // Leaving would finish the import unseen, with no way to undo it.
+  usePreventRemove(write.status === "pending", () =>
+    showToast("Please wait for the import to finish", { isError: true }),
+  );
+
+  return { write, undo, progressPercent, result };
+}
