@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { BackfillScreen as default } from "@/modules/logs/screens/BackfillScreen";

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { LogDayScreen as default } from "@/modules/logs/screens/LogDayScreen";

@@ -37,3 +37,12 @@ export function listStudentLogDates(
     .from(students)
     .where(inArray(students.id, studentIds));
 }
+
+export async function hasAnyLog(reader: Reader, studentIds: readonly string[]): Promise<boolean> {
+  const rows = await reader
+    .select({ date: activityLogs.date })
+    .from(activityLogs)
+    .where(inArray(activityLogs.studentId, studentIds))
+    .limit(1);
+  return rows.length > 0;
+}

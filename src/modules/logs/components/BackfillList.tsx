@@ -1,0 +1,113 @@
+import { FlashList } from "@shopify/flash-list";
+import type { Dispatch, ReactElement, SetStateAction } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CardSegment } from "@/components/rows/CardSegment";
+import { ChoiceRow } from "@/components/rows/ChoiceRow";
+import { layoutStyles } from "@/components/screens/layoutStyles";
+import { useToday } from "@/hooks/TodayProvider";
+import { toggleItem } from "@/lib/collections";
+import { formatLongDate } from "@/lib/dateFormat";
+import { formatDuration } from "@/lib/duration";
+import type { LocalDate } from "@/lib/localDate";
+import { formatCount } from "@/lib/numberFormat";
+import type { Student } from "@/modules/students/model/student";
+import { spacing } from "@/theme/tokens";
+
+import type { Backfill, BackfillDay } from "../model/backfill";
+
+interface BackfillListProps {
+  backfill: Backfill;
+  selectedDates: readonly LocalDate[];
+  header: ReactElement;
+  emptyState: ReactElement;
+  onChangeSelection: Dispatch<SetStateAction<LocalDate[]>>;
+}
+
+/** The unlogged days as one card of checkboxes, headed by Select all. */
+export function BackfillList({
+  backfill: { days, students },
+  selectedDates,
+  header,
+  emptyState,
+  onChangeSelection,
+}: BackfillListProps): ReactElement {
+  const isEverySelected = days.every(({ date }) => selectedDates.includes(date));
+
+  function toggleDate(date: LocalDate): void {
+    onChangeSelection((dates) => toggleItem(dates, date));
+  }
+
+  return (
+    <FlashList
+      data={days}
+      keyExtractor={({ date }) => date}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={emptyState}
+      ListHeaderComponent={
+        <View style={layoutStyles.column}>
+          {header}
+          {days.length > 0 && (
+            <CardSegment isFirst isLast={false}>
+              <ChoiceRow
+                role="checkbox"
+                title="Select all"
+                titleColor="primary"
+                subtitle={`${formatCount(days.length, "day")} not logged`}
+                isChecked={isEverySelected}
+                onPress={() =>
+                  onChangeSelection(isEverySelected ? [] : days.map(({ date }) => date))
+                }
+              />
+            </CardSegment>
+          )}
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <DayRow
+          day={item}
+          students={students}
+          isChecked={selectedDates.includes(item.date)}
+          isLast={index === days.length - 1}
+          onToggle={toggleDate}
+        />
+      )}
+    />
+  );
+}
+
+interface DayRowProps {
+  day: BackfillDay;
+  students: readonly Student[];
+  isChecked: boolean;
+  isLast: boolean;
+  onToggle: (date: LocalDate) => void;
+}
+
+function DayRow({ day, students, isChecked, isLast, onToggle }: DayRowProps): ReactElement {
+  const today = useToday();
+
+  return (
+    <View style={layoutStyles.column}>
+      <CardSegment isFirst={false} isLast={isLast}>
+        <ChoiceRow
+          role="checkbox"
+          title={formatLongDate(day.date, today)}
+          subtitle={`${formatStudentNames(day, students)} · ${formatDuration(day.scheduledMinutes)}`}
+          isChecked={isChecked}
+          onPress={() => onToggle(day.date)}
+        />
+      </CardSegment>
+    </View>
+  );
+}
+
+function formatStudentNames({ studentIds }: BackfillDay, students: readonly Student[]): string {
+  const names = students.filter(({ id }) => studentIds.includes(id)).map(({ name }) => name);
+  return names.length > 1 && names.length === students.length ? "Everyone" : names.join(", ");
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+});

@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/content/Card";
+import { PeriodStepper } from "@/components/controls/PeriodStepper";
+import { Dialog } from "@/components/overlays/Dialog";
+import { useToday } from "@/hooks/TodayProvider";
+import { formatLongDate, getRelativeDayName } from "@/lib/dateFormat";
+import { addDays, type LocalDate } from "@/lib/localDate";
+
+import { getMaximumLogDate } from "../model/activityLog";
+
+interface LogDayStepperProps {
+  date: LocalDate;
+  /** Asks before onChange, since edits belong to one date. */
+  hasUnsavedChanges: boolean;
+  onChange: (date: LocalDate) => void;
+}
+
+export function LogDayStepper({
+  date,
+  hasUnsavedChanges,
+  onChange,
+}: LogDayStepperProps): ReactElement {
+  const today = useToday();
+  const [pendingDate, setPendingDate] = useState<LocalDate | null>(null);
+
+  function stepDate(dayOffset: number): void {
+    const nextDate = addDays(date, dayOffset);
+    if (hasUnsavedChanges) setPendingDate(nextDate);
+    else onChange(nextDate);
+  }
+
+  function confirmDate(nextDate: LocalDate): void {
+    setPendingDate(null);
+    onChange(nextDate);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <PeriodStepper
+        title={formatLongDate(date, today)}
+        subtitle={getRelativeDayName(date, today) ?? undefined}
+        unitName="day"
+        canStepForward={date < getMaximumLogDate(today)}
+        onStep={stepDate}
+      />
+      {pendingDate !== null && (
+        <Dialog
+          title="Discard your changes?"
+          message={`What you entered for ${formatLongDate(date, today)} hasn't been logged.`}
+          actions={[
+            { label: "Discard", variant: "danger", onPress: () => confirmDate(pendingDate) },
+          ]}
+          cancelLabel="Keep editing"
+          onCancel={() => setPendingDate(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 10 },
+});
