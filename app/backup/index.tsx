@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { BackupScreen as default } from "@/modules/backup/screens/BackupScreen";

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { RestoreScreen as default } from "@/modules/backup/screens/RestoreScreen";

@@ -4,6 +4,7 @@ import type { Database } from "@/database/database";
 import { SCHEMA_VERSION } from "@/database/migrate";
 import { openDatabase } from "@/database/openDatabase";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { trackUnbackedChanges } from "@/modules/backup/data/trackUnbackedChanges";
 import { mirrorSchemaVersion } from "@/modules/preferences/data/preferencesRepository";
 import {
   createPreferencesStore,
@@ -39,5 +40,6 @@ async function openStoredData(services: Services): Promise<StoredData> {
   const preferencesStore = createPreferencesStore(storage);
   const database = await openDatabase(await services.openDatabaseConnection(), services.generateId);
   mirrorSchemaVersion(storage, SCHEMA_VERSION);
+  trackUnbackedChanges(database, preferencesStore);
   return { database, preferencesStore };
 }

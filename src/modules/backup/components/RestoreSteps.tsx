@@ -1,0 +1,55 @@
+import { usePreventRemove } from "expo-router/react-navigation";
+import type { ReactElement } from "react";
+
+import { ProgressBar } from "@/components/content/ProgressBar";
+import { SummaryCard } from "@/components/content/SummaryCard";
+import { showToast } from "@/components/feedback/toast";
+import { StackScreen } from "@/components/screens/StackScreen";
+import { getSaveErrorMessage } from "@/lib/errors";
+
+import { useRestore } from "../hooks/useRestore";
+import type { RestoreSource } from "../model/restoreSource";
+import { PreviewStep } from "./PreviewStep";
+import { ResultStep } from "./ResultStep";
+
+interface RestoreStepsProps {
+  source: RestoreSource;
+  onCancel: () => void;
+}
+
+/** The preview, progress and result of restoring one validated backup. */
+export function RestoreSteps({ source, onCancel }: RestoreStepsProps): ReactElement {
+  const { tablesWrite, preferencesWrite, progressPercent, hasSavedCopy } = useRestore(source);
+
+  // The outcome is reported on this screen only.
+  usePreventRemove(tablesWrite.status === "pending", () =>
+    showToast("Please wait for the restore to finish.", { isError: true }),
+  );
+
+  if (tablesWrite.status === "pending") {
+    return (
+      <StackScreen title="Restore">
+        <SummaryCard icon="refresh" headline="Restoring…" description="Please keep the app open.">
+          <ProgressBar label="Restoring" percent={progressPercent} />
+        </SummaryCard>
+      </StackScreen>
+    );
+  }
+  if (tablesWrite.status === "success") {
+    return (
+      <ResultStep
+        summary={source.summary}
+        hasSavedCopy={hasSavedCopy}
+        preferencesWrite={preferencesWrite}
+      />
+    );
+  }
+  return (
+    <PreviewStep
+      source={source}
+      errorMessage={tablesWrite.status === "error" ? getSaveErrorMessage(tablesWrite.error) : null}
+      onConfirm={() => tablesWrite.run()}
+      onCancel={onCancel}
+    />
+  );
+}

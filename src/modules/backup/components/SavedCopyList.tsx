@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+
+import { Notice } from "@/components/feedback/Notice";
+import { Row } from "@/components/rows/Row";
+import { RowGroup } from "@/components/rows/RowGroup";
+import { formatCount } from "@/lib/numberFormat";
+
+import { useSavedCopies } from "../hooks/useSavedCopies";
+import { formatTimestamp } from "../model/formatTimestamp";
+
+interface SavedCopyListProps {
+  isDisabled: boolean;
+  onSelect: (fileName: string) => void;
+}
+
+/** Renders nothing until a restore has saved a copy. */
+export function SavedCopyList({ isDisabled, onSelect }: SavedCopyListProps): ReactElement | null {
+  const { data: savedCopies = [], isError, refetch } = useSavedCopies();
+
+  if (isError) {
+    return (
+      <Notice
+        tone="warning"
+        message="Couldn't look for copies saved on this phone."
+        action={{ label: "Try again", onPress: () => void refetch() }}
+      />
+    );
+  }
+  if (savedCopies.length === 0) return null;
+  return (
+    <RowGroup label="Copies saved before a restore">
+      {savedCopies.map(({ fileName, createdAt, logCount }) => (
+        <Row
+          key={fileName}
+          icon="arrow-undo"
+          title={formatTimestamp(createdAt)}
+          subtitle={formatCount(logCount, "log")}
+          isDisabled={isDisabled}
+          onPress={() => onSelect(fileName)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

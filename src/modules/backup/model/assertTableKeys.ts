@@ -1,0 +1,92 @@
+import { type Dataset, TABLE_NAMES, type TableName } from "@/database/tables";
+import { getNameKey } from "@/lib/names";
+
+import { createCorruptBackupError, RECORD_LABELS } from "./backup";
+import { COLUMN_RULES } from "./columnRules";
+
+/** A column with one of these names is a foreign key, in whichever table it occurs. */
+const FOREIGN_KEYS = [
+  { columnName: "studentId", parentName: "students" },
+  { columnName: "typeId", parentName: "subjectTypes" },
+  { columnName: "subjectId", parentName: "subjects" },
+  { columnName: "schoolYearId", parentName: "schoolYears" },
+] as const;
+
+/** The primary keys and unique indexes that do not involve a name. */
+const UNIQUE_KEYS: Record<TableName, string[][]> = {
+  students: [["id"]],
+  subjectTypes: [["id"]],
+  subjects: [["id"]],
+  schoolYears: [["id"]],
+  quarters: [["schoolYearId", "quarterNumber"]],
+  studentGrades: [["studentId", "schoolYearId"]],
+  goals: [["id"], ["schoolYearId", "studentId", "typeId", "isHomeOnly"]],
+  schoolDayGoals: [["id"], ["schoolYearId", "studentId"]],
+  daysOff: [["id"]],
+  scheduleItems: [["id"]],
+  activityLogs: [["id"]],
+};
+
+type Rows = readonly Record<string, unknown>[];
+
+/** Checks unique keys, unique names and foreign keys. */
+export function assertTableKeys(tables: Dataset): void {
+  for (const tableName of TABLE_NAMES) {
+    for (const columnNames of UNIQUE_KEYS[tableName]) {
+      assertUniqueKey(tableName, tables[tableName], columnNames);
+    }
+  }
+  assertUniqueNames("students", tables.students);
+  assertUniqueNames("subjectTypes", tables.subjectTypes);
+  assertUniqueNames("subjects", tables.subjects);
+  assertForeignKeys(tables);
+}
+
+function assertUniqueKey(tableName: TableName, rows: Rows, columnNames: readonly string[]): void {
+  if (findDuplicate(rows, (row) => columnNames.map((name) => row[name]).join("\0"))) {
+    throw createCorruptBackupError(
+      `tables.${tableName} has a duplicate key (${columnNames.join(", ")})`,
+      `the same ${RECORD_LABELS[tableName]} is in it twice`,
+    );
+  }
+}
+
+/** A name is unique within its typeId, for rows that have one. */
+function assertUniqueNames(
+  tableName: TableName,
+  rows: readonly { id: string; name: string; typeId?: string }[],
+): void {
+  const duplicate = findDuplicate(rows, ({ typeId, name }) => `${typeId}\0${getNameKey(name)}`);
+  if (duplicate) {
+    throw createCorruptBackupError(
+      `tables.${tableName} has a duplicate name in row ${duplicate.id}`,
+      `two ${RECORD_LABELS[tableName]}s are named ${duplicate.name}`,
+    );
+  }
+}
+
+function assertForeignKeys(tables: Dataset): void {
+  for (const { columnName, parentName } of FOREIGN_KEYS) {
+    const validValues = new Set<unknown>([null, ...tables[parentName].map(({ id }) => id)]);
+
+    for (const tableName of TABLE_NAMES.filter((name) => columnName in COLUMN_RULES[name])) {
+      const rows: Rows = tables[tableName];
+      const rowIndex = rows.findIndex((row) => !validValues.has(row[columnName]));
+      if (rowIndex === -1) continue;
+      throw createCorruptBackupError(
+        `tables.${tableName}[${rowIndex}].${columnName} references no row of ${parentName}`,
+        `a ${RECORD_LABELS[tableName]} belongs to a ${RECORD_LABELS[parentName]} that isn't in it`,
+      );
+    }
+  }
+}
+
+function findDuplicate<T>(items: readonly T[], getKey: (item: T) => string): T | undefined {
+  const keys = new Set<string>();
+  return items.find((item) => {
+    const key = getKey(item);
+    if (keys.has(key)) return true;
+    keys.add(key);
+    return false;
+  });
+}
