@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { WeeklyScheduleScreen as default } from "@/modules/schedules/screens/WeeklyScheduleScreen";

@@ -1,7 +1,23 @@
+import { z } from "zod";
+
 import type { TableRow } from "@/database/tables";
-import { type Weekday, WEEKDAYS } from "@/lib/weekday";
+import { durationSchema } from "@/lib/duration";
+import { isWeekday, type Weekday, WEEKDAYS } from "@/lib/weekday";
 
 export type ScheduleItem = TableRow<"scheduleItems">;
+
+export const scheduleItemInputSchema = z.object({
+  subjectId: z.string().min(1, "Choose a subject."),
+  durationMinutes: durationSchema,
+  isAway: z.boolean(),
+});
+export type ScheduleItemInput = z.infer<typeof scheduleItemInputSchema>;
+
+/** Describes one item for each of weekdays. */
+export const weekdayItemsInputSchema = scheduleItemInputSchema.extend({
+  weekdays: z.array(z.custom<Weekday>(isWeekday)).min(1, "Choose at least one day."),
+});
+export type WeekdayItemsInput = z.infer<typeof weekdayItemsInputSchema>;
 
 export function listScheduledWeekdays(
   items: readonly ScheduleItem[],

@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/controls/Button";
+import { Chip } from "@/components/controls/Chip";
+import { ChipGroup } from "@/components/controls/ChipGroup";
+import { showToast } from "@/components/feedback/toast";
+import { Sheet } from "@/components/overlays/Sheet";
+import { ChoiceRow } from "@/components/rows/ChoiceRow";
+import { RowGroup } from "@/components/rows/RowGroup";
+import { useDatabaseWrite } from "@/database/useDatabaseWrite";
+import { toggleItem } from "@/lib/collections";
+import { MONDAY_TO_FRIDAY, type Weekday, WEEKDAY_NAMES } from "@/lib/weekday";
+
+import { copyScheduleDay } from "../data/scheduleRepository";
+import { formatWeekdayList } from "../model/scheduleCopy";
+import { formatDayTotal, type WeeklySchedule } from "../model/weeklySchedule";
+import { CopyModeDialog } from "./CopyModeDialog";
+
+interface CopyDaySheetProps {
+  schedule: WeeklySchedule;
+  sourceWeekday: Weekday;
+  onClose: () => void;
+}
+
+export function CopyDaySheet({
+  schedule: { student, days },
+  sourceWeekday,
+  onClose,
+}: CopyDaySheetProps): ReactElement {
+  const [targetWeekdays, setTargetWeekdays] = useState<Weekday[]>([]);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const targetName = formatWeekdayList(targetWeekdays);
+  const copying = useDatabaseWrite(copyScheduleDay, {
+    onSuccess() {
+      onClose();
+      showToast(`Copied to ${targetName}`);
+    },
+  });
+
+  const otherDays = days.filter(({ weekday }) => weekday !== sourceWeekday);
+  const shortcutWeekdays = MONDAY_TO_FRIDAY.filter((weekday) => weekday !== sourceWeekday);
+  const isShortcutSelected = shortcutWeekdays.every((weekday) => targetWeekdays.includes(weekday));
+
+  function toggleShortcut(): void {
+    const weekendTargets = targetWeekdays.filter((weekday) => !shortcutWeekdays.includes(weekday));
+    setTargetWeekdays(
+      isShortcutSelected ? weekendTargets : [...shortcutWeekdays, ...weekendTargets],
+    );
+  }
+
+  function closeDialog(): void {
+    setIsDialogOpen(false);
+    copying.reset();
+  }
+
+  return (
+    <>
+      <Sheet title={`Copy ${WEEKDAY_NAMES[sourceWeekday]} to…`} onClose={onClose}>
+        <ChipGroup>
+          <Chip
+            role="checkbox"
+            label="Weekdays"
+            icon="checkmark-done"
+            isSelected={isShortcutSelected}
+            onPress={toggleShortcut}
+          />
+        </ChipGroup>
+        <RowGroup>
+          {otherDays.map((day) => (
+            <ChoiceRow
+              key={day.weekday}
+              role="checkbox"
+              title={WEEKDAY_NAMES[day.weekday]}
+              subtitle={formatDayTotal(day)}
+              isChecked={targetWeekdays.includes(day.weekday)}
+              onPress={() => setTargetWeekdays(toggleItem(targetWeekdays, day.weekday))}
+            />
+          ))}
+        </RowGroup>
+        <Button
+          label="Copy"
+          isDisabled={targetWeekdays.length === 0}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </Sheet>
+      {isDialogOpen && (
+        <CopyModeDialog
+          targetName={targetName}
+          copyState={copying}
+          onSelect={(mode) =>
+            copying.run({ studentId: student.id, sourceWeekday, targetWeekdays, mode })
+          }
+          onCancel={closeDialog}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+
+import { Dialog } from "@/components/overlays/Dialog";
+import type { AsyncActionState } from "@/hooks/useAsyncAction";
+import { getSaveErrorMessage } from "@/lib/errors";
+
+import type { CopyMode } from "../model/scheduleCopy";
+
+interface CopyModeDialogProps {
+  /** Completes "what's already on …", such as "Friday" or "Ben's schedule". */
+  targetName: string;
+  copyState: AsyncActionState;
+  onSelect: (mode: CopyMode) => void;
+  onCancel: () => void;
+}
+
+export function CopyModeDialog({
+  targetName,
+  copyState: { status, error },
+  onSelect,
+  onCancel,
+}: CopyModeDialogProps): ReactElement {
+  const isDisabled = status === "pending";
+
+  return (
+    <Dialog
+      title="Replace or append?"
+      message={`Replace removes anything already on ${targetName}. Append keeps it and adds the copy below.`}
+      actions={[
+        { label: "Replace", isDisabled, onPress: () => onSelect("replace") },
+        { label: "Append", variant: "secondary", isDisabled, onPress: () => onSelect("append") },
+      ]}
+      errorMessage={status === "error" ? getSaveErrorMessage(error) : undefined}
+      onCancel={onCancel}
+    />
+  );
+}
