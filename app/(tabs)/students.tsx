@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { StudentsScreen as default } from "@/modules/studentOverview/screens/StudentsScreen";

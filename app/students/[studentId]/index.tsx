@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { StudentDetailScreen as default } from "@/modules/studentOverview/screens/StudentDetailScreen";

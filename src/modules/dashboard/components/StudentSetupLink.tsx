@@ -22,11 +22,10 @@ export function StudentSetupLink({
   const { hasGoals, hasSchedule, schoolYearId } = progress;
   if (hasGoals && hasSchedule) return null;
 
-  const studentId = student.id;
   const label = hasGoals ? "Add a weekly schedule" : "Add goals";
   const href: Href = hasGoals
-    ? { pathname: "/students/[studentId]/schedule", params: { studentId } }
-    : { pathname: "/school-years/[schoolYearId]/goals", params: { schoolYearId, studentId } };
+    ? { pathname: "/students/[studentId]/schedule", params: { studentId: student.id } }
+    : { pathname: "/school-years/[schoolYearId]/goals", params: { schoolYearId } };
 
   return (
     <Touchable

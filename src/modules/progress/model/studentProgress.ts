@@ -87,7 +87,9 @@ export function calculateStudentProgress(
 }
 
 /** Every scope that can have a goal, in display order. */
-function listScopes(subjectTypes: readonly SubjectType[]): (GoalScope & { label: string })[] {
+export function listScopes(
+  subjectTypes: readonly SubjectType[],
+): (GoalScope & { label: string })[] {
   return [
     { metric: "minutes", typeId: null, label: "Overall" },
     ...subjectTypes.flatMap(({ id, name }) => [
