@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/shell/UnknownRouteScreen";
+export { ExportScreen as default } from "@/modules/export/screens/ExportScreen";

@@ -8,6 +8,7 @@ import { listSubjects } from "@/modules/subjects/data/subjectRepository";
 
 import { type LogSelection, rankSubjects } from "../model/exportLog";
 import { formatCsvHeader, formatCsvRows } from "../model/logsCsv";
+import { getMonthKey } from "../model/monthKey";
 import { listExportLogs, listLogDates } from "./exportLogRepository";
 
 /** Reads one month at a time, so that only the output text grows with the number of logs. */
@@ -29,6 +30,6 @@ export async function buildLogsCsv(reader: Reader, selection: LogSelection): Pro
 
 /** The first to last logged date of each month that has a selected log. */
 async function listLoggedMonths(reader: Reader, selection: LogSelection): Promise<DateRange[]> {
-  const datesByMonth = groupBy(await listLogDates(reader, selection), (date) => date.slice(0, 7));
+  const datesByMonth = groupBy(await listLogDates(reader, selection), getMonthKey);
   return [...datesByMonth.values()].flatMap((dates) => getEnclosingRange(dates) ?? []);
 }

@@ -3,6 +3,7 @@ import { and, between, inArray, type SQL } from "drizzle-orm";
 import type { Reader } from "@/database/database";
 import { activityLogs } from "@/database/schema";
 import { indexById } from "@/lib/collections";
+import { getRequiredValue } from "@/lib/getRequiredValue";
 import type { LocalDate } from "@/lib/localDate";
 
 import {
@@ -11,6 +12,10 @@ import {
   type LogSelection,
   type RankedSubject,
 } from "../model/exportLog";
+
+export async function countLogs(reader: Reader, selection: LogSelection): Promise<number> {
+  return reader.$count(activityLogs, matchSelection(selection));
+}
 
 /** The distinct dates of the selected logs, ascending. */
 export async function listLogDates(reader: Reader, selection: LogSelection): Promise<LocalDate[]> {
@@ -43,11 +48,9 @@ export async function listExportLogs(
     .orderBy(activityLogs.date, activityLogs.createdAt, activityLogs.id);
 
   const subjectsById = indexById(subjects);
-  const logs = rows.map((row) => {
-    const subject = subjectsById.get(row.subjectId);
-    if (!subject) throw new Error(`subjects has no item with id ${row.subjectId}`);
-    return Object.assign(row, { subject });
-  });
+  const logs = rows.map((row) =>
+    Object.assign(row, { subject: getRequiredValue(subjectsById, row.subjectId) }),
+  );
   return logs.sort(compareByDateAndSubject);
 }
 

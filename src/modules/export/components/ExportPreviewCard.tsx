@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+
+import { SummaryCard } from "@/components/content/SummaryCard";
+import { Text } from "@/components/content/Text";
+import { Notice } from "@/components/feedback/Notice";
+import { useToday } from "@/hooks/TodayProvider";
+import { formatDateRange } from "@/lib/dateFormat";
+import { formatCount } from "@/lib/numberFormat";
+
+import { buildCsvFileName } from "../model/exportFileName";
+import type { ExportOptions, ExportPeriod } from "../model/exportPeriod";
+import type { ExportPreview } from "../model/exportPreview";
+import { findEnclosingYear } from "../model/report";
+import { ReportTotalsCard } from "./ReportTotalsCard";
+
+interface ExportPreviewCardProps {
+  preview: ExportPreview;
+  period: ExportPeriod;
+  options: ExportOptions;
+}
+
+export function ExportPreviewCard({
+  preview,
+  period,
+  options,
+}: ExportPreviewCardProps): ReactElement {
+  const today = useToday();
+
+  if (preview.logCount === 0) {
+    const description = options.loggedRange
+      ? "No activities match. Try other dates or students."
+      : "Once you log an activity, you can export it here.";
+    return (
+      <SummaryCard icon="document-outline" headline="Nothing to export" description={description} />
+    );
+  }
+
+  if (preview.format === "csv") {
+    return (
+      <SummaryCard
+        icon="document-text"
+        headline={formatCount(preview.logCount, "row")}
+        description={formatDateRange(period.range)}
+      >
+        <Text variant="secondary" isCentered>
+          {buildCsvFileName(period, today)}
+        </Text>
+      </SummaryCard>
+    );
+  }
+
+  return (
+    <>
+      <ReportTotalsCard students={preview.students} range={period.range} />
+      {!findEnclosingYear(options.schoolYears, period.range) && (
+        <Notice message="These dates aren't within one school year, so the report leaves out goals." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from "react";
+
+import { Chip } from "@/components/controls/Chip";
+import { ChipGroup } from "@/components/controls/ChipGroup";
+import { Field } from "@/components/forms/Field";
+import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
+
+import type { PeriodChoice } from "../model/exportPeriod";
+import { listQuarters, type Quarter } from "../model/quarter";
+import { QuarterDatesSheet } from "./QuarterDatesSheet";
+
+interface QuarterFieldProps {
+  schoolYear: SchoolYear;
+  storedQuarters: readonly Quarter[];
+  /** Null is the whole year. */
+  quarterNumber: number | null;
+  onChange: (choice: PeriodChoice) => void;
+}
+
+export function QuarterField({
+  schoolYear,
+  storedQuarters,
+  quarterNumber,
+  onChange,
+}: QuarterFieldProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const quarters = listQuarters(schoolYear, storedQuarters);
+
+  function selectQuarter(selectedNumber: number | null): void {
+    onChange({ kind: "schoolYear", schoolYearId: schoolYear.id, quarterNumber: selectedNumber });
+  }
+
+  return (
+    <Field label="Part of the year">
+      <ChipGroup>
+        <Chip
+          role="radio"
+          label="Whole year"
+          isSelected={quarterNumber === null}
+          onPress={() => selectQuarter(null)}
+        />
+        {quarters.map((quarter) => (
+          <Chip
+            key={quarter.quarterNumber}
+            role="radio"
+            label={`Q${quarter.quarterNumber}`}
+            accessibleName={`Quarter ${quarter.quarterNumber}`}
+            isSelected={quarter.quarterNumber === quarterNumber}
+            onPress={() => selectQuarter(quarter.quarterNumber)}
+          />
+        ))}
+        {quarterNumber !== null && (
+          <Chip
+            role="button"
+            label="Edit quarter dates"
+            icon="calendar-outline"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </ChipGroup>
+      {isSheetOpen && (
+        <QuarterDatesSheet
+          schoolYear={schoolYear}
+          quarters={quarters}
+          isEdited={storedQuarters.some(({ schoolYearId }) => schoolYearId === schoolYear.id)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
