@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
-import { goBack } from "@/components/navigation/goBack";
 
 import {
   type Backfill,
@@ -76,7 +75,6 @@ export function BackfillEmptyState({
       icon="checkmark-done"
       title="All caught up"
       message={`${schoolYear.name} has no unlogged days ${PERIOD_PHRASES[filter.period]}.`}
-      action={{ label: "Done", onPress: goBack }}
     />
   );
 }

@@ -1,12 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/content/Text";
 import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { useToday } from "@/hooks/TodayProvider";
-import { sumBy } from "@/lib/collections";
-import { formatDuration } from "@/lib/duration";
 import { formatCount } from "@/lib/numberFormat";
 import { sizes, spacing } from "@/theme/tokens";
 
@@ -28,15 +25,9 @@ export function BackfillFooter({
   const { logAction, dayOffAction, errorMessage } = useBackfillActions(onSaved);
   const selection = { filter, today, dates: selectedDays.map(({ date }) => date) };
   const isEmpty = selectedDays.length === 0;
-  const totalMinutes = sumBy(selectedDays, (day) => day.scheduledMinutes);
 
   return (
     <>
-      <Text variant="secondary" isCentered>
-        {isEmpty
-          ? "Check the days to log or mark off."
-          : `${formatDuration(totalMinutes)} from the weekly schedule`}
-      </Text>
       {errorMessage && !isEmpty ? <Notice tone="danger" message={errorMessage} /> : null}
       <View style={styles.buttons}>
         <Button

@@ -2,11 +2,12 @@ import { FlashList } from "@shopify/flash-list";
 import type { Dispatch, ReactElement, SetStateAction } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Text } from "@/components/content/Text";
 import { CardSegment } from "@/components/rows/CardSegment";
 import { ChoiceRow } from "@/components/rows/ChoiceRow";
 import { layoutStyles } from "@/components/screens/layoutStyles";
 import { useToday } from "@/hooks/TodayProvider";
-import { toggleItem } from "@/lib/collections";
+import { sumBy, toggleItem } from "@/lib/collections";
 import { formatLongDate } from "@/lib/dateFormat";
 import { formatDuration } from "@/lib/duration";
 import type { LocalDate } from "@/lib/localDate";
@@ -32,8 +33,6 @@ export function BackfillList({
   emptyState,
   onChangeSelection,
 }: BackfillListProps): ReactElement {
-  const isEverySelected = days.every(({ date }) => selectedDates.includes(date));
-
   function toggleDate(date: LocalDate): void {
     onChangeSelection((dates) => toggleItem(dates, date));
   }
@@ -49,18 +48,11 @@ export function BackfillList({
         <View style={layoutStyles.column}>
           {header}
           {days.length > 0 && (
-            <CardSegment isFirst isLast={false}>
-              <ChoiceRow
-                role="checkbox"
-                title="Select all"
-                titleColor="primary"
-                subtitle={`${formatCount(days.length, "day")} not logged`}
-                isChecked={isEverySelected}
-                onPress={() =>
-                  onChangeSelection(isEverySelected ? [] : days.map(({ date }) => date))
-                }
-              />
-            </CardSegment>
+            <SelectAllRow
+              days={days}
+              selectedDates={selectedDates}
+              onChangeSelection={onChangeSelection}
+            />
           )}
         </View>
       }
@@ -74,6 +66,39 @@ export function BackfillList({
         />
       )}
     />
+  );
+}
+
+interface SelectAllRowProps extends Pick<BackfillListProps, "selectedDates" | "onChangeSelection"> {
+  days: readonly BackfillDay[];
+}
+
+function SelectAllRow({ days, selectedDates, onChangeSelection }: SelectAllRowProps): ReactElement {
+  const selectedDays = days.filter(({ date }) => selectedDates.includes(date));
+  const selectedDuration = formatDuration(sumBy(selectedDays, (day) => day.scheduledMinutes));
+  const dayCountText = formatCount(days.length, "day");
+  const isChecked = selectedDays.length === days.length;
+
+  return (
+    <>
+      <Text variant="secondary" style={styles.instructions}>
+        Log days from the weekly schedule, or mark them off.
+      </Text>
+      <CardSegment isFirst isLast={false}>
+        <ChoiceRow
+          role="checkbox"
+          title="Select all"
+          titleColor="primary"
+          subtitle={
+            selectedDays.length === 0
+              ? `${dayCountText} not logged`
+              : `${selectedDays.length} of ${dayCountText} · ${selectedDuration}`
+          }
+          isChecked={isChecked}
+          onPress={() => onChangeSelection(isChecked ? [] : days.map(({ date }) => date))}
+        />
+      </CardSegment>
+    </>
   );
 }
 
@@ -110,4 +135,5 @@ function formatStudentNames({ studentIds }: BackfillDay, students: readonly Stud
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
+  instructions: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

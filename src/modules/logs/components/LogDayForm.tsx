@@ -11,6 +11,7 @@ import { formatCount } from "@/lib/numberFormat";
 import { getWeekday } from "@/lib/weekday";
 
 import { useLogDayForm } from "../hooks/useLogDayForm";
+import { OUTSIDE_YEARS_HINT } from "../model/logDate";
 import type { LogDay, LogDayEntry } from "../model/logDay";
 import { sumCheckedMinutes } from "../model/logDayEdits";
 import { LogDaySection } from "./LogDaySection";
@@ -65,12 +66,7 @@ export function LogDayForm({
         hasUnsavedChanges={status.hasUnsavedChanges}
         onChange={changeDate}
       />
-      {!isInSchoolYear && (
-        <Notice
-          tone="warning"
-          message="This date is outside every school year, so it counts toward no goal."
-        />
-      )}
+      {!isInSchoolYear && <Notice tone="warning" message={OUTSIDE_YEARS_HINT} />}
       {studentDays.map((studentDay) => (
         <LogDaySection
           key={studentDay.student.id}

@@ -31,6 +31,25 @@ export function LogDaySection({
 }: LogDaySectionProps): ReactElement {
   const { student, dayOff, entries } = studentDay;
   const checkedMinutes = sumCheckedMinutes(entries);
+  const emptyTitle = `No schedule for ${WEEKDAY_NAMES[weekday]}`;
+
+  function openSchedule(): void {
+    router.navigate({
+      pathname: "/students/[studentId]/schedule",
+      params: { studentId: student.id, weekday },
+    });
+  }
+
+  if (isOnlyStudent && entries.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar"
+        title={emptyTitle}
+        message={`Add ${student.name}'s subjects for this day once, then log them all in one tap.`}
+        action={{ label: "Edit schedule", onPress: openSchedule }}
+      />
+    );
+  }
 
   return (
     <>
@@ -53,7 +72,9 @@ export function LogDaySection({
           ))}
         </RowGroup>
       ) : (
-        <NoScheduleMessage studentId={student.id} weekday={weekday} isLarge={isOnlyStudent} />
+        <RowGroup>
+          <Row icon="calendar" title={emptyTitle} subtitle="Edit schedule" onPress={openSchedule} />
+        </RowGroup>
       )}
     </>
   );
@@ -79,34 +100,6 @@ function SkipButton({
       style={styles.skipButton}
       onPress={() => onEdit(itemIds, { isChecked: isSkipped })}
     />
-  );
-}
-
-interface NoScheduleMessageProps {
-  studentId: string;
-  weekday: Weekday;
-  isLarge: boolean;
-}
-
-function NoScheduleMessage({ studentId, weekday, isLarge }: NoScheduleMessageProps): ReactElement {
-  const title = `No schedule for ${WEEKDAY_NAMES[weekday]}`;
-  const label = "Edit schedule";
-
-  function openSchedule(): void {
-    router.navigate({ pathname: "/students/[studentId]/schedule", params: { studentId, weekday } });
-  }
-
-  return isLarge ? (
-    <EmptyState
-      icon="calendar"
-      title={title}
-      message="Add this day's subjects once, then log them all in one tap."
-      action={{ label, onPress: openSchedule }}
-    />
-  ) : (
-    <RowGroup>
-      <Row icon="calendar" title={title} subtitle={label} onPress={openSchedule} />
-    </RowGroup>
   );
 }
 

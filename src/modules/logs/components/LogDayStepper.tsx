@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/content/Card";
 import { PeriodStepper } from "@/components/controls/PeriodStepper";
-import { Dialog } from "@/components/overlays/Dialog";
+import { DiscardChangesDialog } from "@/components/overlays/DiscardChangesDialog";
 import { useToday } from "@/hooks/TodayProvider";
 import { formatLongDate, getRelativeDayName } from "@/lib/dateFormat";
 import { addDays, type LocalDate } from "@/lib/localDate";
@@ -46,13 +46,8 @@ export function LogDayStepper({
         onStep={stepDate}
       />
       {pendingDate !== null && (
-        <Dialog
-          title="Discard your changes?"
-          message={`What you entered for ${formatLongDate(date, today)} hasn't been logged.`}
-          actions={[
-            { label: "Discard", variant: "danger", onPress: () => confirmDate(pendingDate) },
-          ]}
-          cancelLabel="Keep editing"
+        <DiscardChangesDialog
+          onDiscard={() => confirmDate(pendingDate)}
           onCancel={() => setPendingDate(null)}
         />
       )}

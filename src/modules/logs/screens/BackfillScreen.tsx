@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { Button } from "@/components/controls/Button";
+import { goBack } from "@/components/navigation/goBack";
 import { QueryScreen } from "@/components/screens/QueryScreen";
 import { StackScreen } from "@/components/screens/StackScreen";
-import { useToday } from "@/hooks/TodayProvider";
 import type { LocalDate } from "@/lib/localDate";
 
 import { BackfillEmptyState } from "../components/BackfillEmptyState";
@@ -12,12 +13,11 @@ import { BackfillFooter } from "../components/BackfillFooter";
 import { BackfillList } from "../components/BackfillList";
 import { useBackfill } from "../hooks/useBackfill";
 import type { BackfillFilter } from "../model/backfill";
-import { parseLogDayParams } from "../model/logDayParams";
 
 const TITLE = "Catch Up";
 
 export function BackfillScreen(): ReactElement {
-  const { studentId = null } = parseLogDayParams(useLocalSearchParams(), useToday());
+  const { studentId = null } = useLocalSearchParams<{ studentId?: string }>();
   const [filter, setFilter] = useState<BackfillFilter>({ period: "recent", studentId });
   const [selectedDates, setSelectedDates] = useState<LocalDate[]>([]);
   const backfillQuery = useBackfill(filter);
@@ -36,7 +36,9 @@ export function BackfillScreen(): ReactElement {
           title={TITLE}
           isScrollable={false}
           footer={
-            backfill.days.length > 0 && (
+            backfill.days.length === 0 ? (
+              <Button label="Done" variant="secondary" onPress={goBack} />
+            ) : (
               <BackfillFooter
                 filter={filter}
                 selectedDays={backfill.days.filter(({ date }) => selectedDates.includes(date))}

@@ -8,13 +8,14 @@ import { useToday } from "@/hooks/TodayProvider";
 import { LogDayForm } from "../components/LogDayForm";
 import { NoStudentsState } from "../components/NoStudentsState";
 import { useLogDay } from "../hooks/useLogDay";
-import { parseLogDayParams } from "../model/logDayParams";
+import { parseLogDateParam } from "../model/logDate";
 
 const TITLE = "Log Day";
 
 export function LogDayScreen(): ReactElement {
-  const params = parseLogDayParams(useLocalSearchParams(), useToday());
-  const [date, setDate] = useState(params.date);
+  const params = useLocalSearchParams<{ studentId?: string; date?: string }>();
+  const today = useToday();
+  const [date, setDate] = useState(parseLogDateParam(params.date, today));
   const logDayQuery = useLogDay(params.studentId ?? null, date);
 
   return (
