@@ -5,7 +5,8 @@ import { Platform, StyleSheet } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { Sheet } from "@/components/overlays/Sheet";
-import { toLocalDate } from "@/lib/localDate";
+import { ignoreError } from "@/lib/errors";
+import { type LocalDate, toLocalDate } from "@/lib/localDate";
 import { useTheme } from "@/theme/ThemeProvider";
 
 import type { DatePickerProps } from "../services";
@@ -25,24 +26,37 @@ function toPickerInstants({ value, minimumDate, maximumDate }: DatePickerProps):
   };
 }
 
+/** iOS shows the nearest allowed date for a value that is out of bounds, and reports no change. */
+function clampValue({ value, minimumDate, maximumDate }: DatePickerProps): LocalDate {
+  if (minimumDate && value < minimumDate) return minimumDate;
+  if (maximumDate && value > maximumDate) return maximumDate;
+  return value;
+}
+
 function AndroidDatePicker(props: DatePickerProps): null {
+  // The native dialog keeps the callbacks that it was opened with.
+  const selectDate = useEffectEvent((instant: Date) => props.onSelect(toLocalDate(instant)));
+  const cancelSelection = useEffectEvent(() => props.onCancel());
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       ...toPickerInstants(props),
       mode: "date",
-      onValueChange: (_, instant) => props.onSelect(toLocalDate(instant)),
-      onDismiss: props.onCancel,
-      onError: props.onCancel,
+      onValueChange: (_, instant) => selectDate(instant),
+      onDismiss: () => cancelSelection(),
+      onError: () => cancelSelection(),
     });
   });
 
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss("date").catch(ignoreError);
+  }, []);
   return null;
 }
 
 function IosDatePicker(props: DatePickerProps): ReactElement {
   const { colors, colorScheme } = useTheme();
-  const [selectedDate, setSelectedDate] = useState(props.value);
+  const [selectedDate, setSelectedDate] = useState(clampValue(props));
 
   return (
     <Sheet title={props.title} onClose={props.onCancel}>

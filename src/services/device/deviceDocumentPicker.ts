@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 
 import type { DocumentPickerService } from "../services";
+import { deleteTemporaryFile } from "./temporaryFiles";
 
 export const deviceDocumentPicker: DocumentPickerService = {
   async pickDocument(maximumByteCount) {
@@ -15,7 +16,7 @@ export const deviceDocumentPicker: DocumentPickerService = {
       if (cachedCopy.size > maximumByteCount) return { status: "tooLarge", name: asset.name };
       return { status: "picked", document: { name: asset.name, bytes: await cachedCopy.bytes() } };
     } finally {
-      if (cachedCopy.exists) cachedCopy.delete();
+      deleteTemporaryFile(cachedCopy);
     }
   },
 };

@@ -1,0 +1,51 @@
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+
+import { openSqliteConnection } from "@/services/device/sqliteConnection";
+
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+
+async function openMockConnection() {
+  const statement = {
+    executeForRawResultAsync: jest
+      .fn()
+      .mockResolvedValue({ getAllAsync: async () => [["Ada", "Math"]] }),
+    finalizeAsync: jest.fn().mockResolvedValue(undefined),
+  };
+  const database: Partial<SQLiteDatabase> = {
+    prepareAsync: jest.fn().mockResolvedValue(statement),
+  };
+  jest.mocked(openDatabaseAsync).mockResolvedValue(database as SQLiteDatabase);
+  return { connection: await openSqliteConnection("test.db"), statement };
+}
+
+test("opens a new connection rather than a cached one", async () => {
+  await openMockConnection();
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith("test.db", { useNewConnection: true });
+});
+
+test("executes once with the parameters and returns rows as arrays", async () => {
+  const { connection, statement } = await openMockConnection();
+
+  const rows = await connection.executeStatement("select ?, ?", ["Ada", null]);
+
+  expect(statement.executeForRawResultAsync.mock.calls).toEqual([[["Ada", null]]]);
+  expect(rows).toEqual([["Ada", "Math"]]);
+});
+
+test("finalizes the statement", async () => {
+  const { connection, statement } = await openMockConnection();
+
+  await connection.executeStatement("select 1");
+
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
+test("keeps the original error when finalizeAsync rejects too", async () => {
+  const { connection, statement } = await openMockConnection();
+  statement.executeForRawResultAsync.mockRejectedValue(new Error("SQLITE_FULL"));
+  statement.finalizeAsync.mockRejectedValue(new Error("finalizeAsync rejected"));
+
+  await expect(connection.executeStatement("COMMIT")).rejects.toThrow("SQLITE_FULL");
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
