@@ -216,10 +216,11 @@ describe("restoring", () => {
   test("removes a pending Undo before the tables change", async () => {
     const app = await renderPreview();
     app.services.files.writeText.mockReturnValueOnce(new Promise(() => {}));
+    await app.user.press(getButton("Restore this backup"));
     act(() => showToast("Logged", { action: { label: "Undo", onPress: jest.fn() } }));
     expect(screen.getByText("Undo")).toBeOnTheScreen();
 
-    await confirmRestore(app);
+    await app.user.press(getButton("Replace"));
 
     expect(screen.queryByText("Undo")).not.toBeOnTheScreen();
   });

@@ -1,0 +1,137 @@
+import type { Page } from "@playwright/test";
+
+import {
+  backUpAndOpenRestore,
+  confirmRestore,
+  downloadBackup,
+  pickRestoreFile,
+} from "../../browser/backupPage";
+import { getButton, openPreview, setFaults } from "../../browser/previewPage";
+import type { ScenarioName } from "../../scenarios/scenarios";
+import type { FaultName } from "../../services/faults";
+import type { ScreenState } from "../screenState";
+
+const SAMPLE_BACKUP = { route: "/backup", scenario: "sampleFamily" } as const;
+const OLDER_BACKUP = { route: "/backup", scenario: "unloggedDays" } as const;
+
+async function previewOwnBackup(page: Page): Promise<void> {
+  await pickRestoreFile(page, await backUpAndOpenRestore(page));
+  await page.getByText("In this backup").waitFor({ timeout: 120_000 });
+}
+
+/** Previews a backup of the open scenario on another one, or on a fresh install. */
+async function previewBackupOn(page: Page, scenario?: ScenarioName): Promise<void> {
+  const backupPath = await downloadBackup(page);
+  await openPreview(page, { route: "/backup/restore", scenario });
+  await pickRestoreFile(page, backupPath);
+  await page.getByText("In this backup").waitFor();
+}
+
+async function openRestoreDialog(page: Page, scenario?: ScenarioName): Promise<void> {
+  await previewBackupOn(page, scenario);
+  await getButton(page, "Restore this backup").click();
+}
+
+async function restoreOwnBackup(page: Page, faults: FaultName[] = []): Promise<void> {
+  await previewOwnBackup(page);
+  await setFaults(page, faults);
+  await confirmRestore(page);
+  if (faults.length === 0) await page.getByText("Records restored").waitFor();
+}
+
+async function openSavedCopies(page: Page): Promise<void> {
+  await restoreOwnBackup(page);
+  await getButton(page, "Back").click();
+  await getButton(page, /^Restore from a backup/).click();
+}
+
+export const screenStates: ScreenState[] = [
+  { name: "backup-first", ...SAMPLE_BACKUP },
+  { name: "backup-empty", route: "/backup" },
+  { name: "backup-load-error", ...SAMPLE_BACKUP, faults: ["databaseRead"] },
+  { name: "backup-confirm-dialog", ...SAMPLE_BACKUP, prepare: downloadBackup },
+  {
+    name: "backup-confirmed",
+    ...SAMPLE_BACKUP,
+    async prepare(page) {
+      await downloadBackup(page);
+      await getButton(page, "Mark as saved").click();
+    },
+  },
+  {
+    name: "backup-write-error",
+    ...SAMPLE_BACKUP,
+    faults: ["fileWrite"],
+    prepare: (page) => getButton(page, "Back up now").click(),
+  },
+  {
+    name: "backup-share-error",
+    ...SAMPLE_BACKUP,
+    faults: ["sharing"],
+    prepare: (page) => getButton(page, "Back up now").click(),
+  },
+  {
+    name: "backup-reminder",
+    ...SAMPLE_BACKUP,
+    async prepare(page) {
+      await previewBackupOn(page);
+      await confirmRestore(page);
+      await page.getByText("Records restored").waitFor();
+      await page.evaluate(() =>
+        localStorage.setItem("preferences", '{"firstUnbackedChangeDate":"2026-11-01"}'),
+      );
+      await openPreview(page);
+    },
+  },
+  { name: "restore-choose", route: "/backup/restore" },
+  {
+    name: "restore-truncated-file",
+    route: "/backup/restore",
+    prepare: (page) =>
+      pickRestoreFile(page, { name: "a.json", text: '{"format":"hoursprout-backup",' }),
+  },
+  {
+    name: "restore-csv-dialog",
+    route: "/backup/restore",
+    prepare: (page) => pickRestoreFile(page, { name: "hours.csv", text: "Date,Minutes" }),
+  },
+  {
+    name: "restore-preview",
+    ...OLDER_BACKUP,
+    prepare: (page) => previewBackupOn(page, "sampleFamily"),
+  },
+  { name: "restore-preview-fresh", ...SAMPLE_BACKUP, prepare: (page) => previewBackupOn(page) },
+  {
+    name: "restore-preview-stress",
+    route: "/backup",
+    scenario: "stressTest",
+    prepare: previewOwnBackup,
+  },
+  {
+    name: "restore-replace-dialog",
+    ...OLDER_BACKUP,
+    prepare: (page) => openRestoreDialog(page, "sampleFamily"),
+  },
+  { name: "restore-fresh-dialog", ...SAMPLE_BACKUP, prepare: (page) => openRestoreDialog(page) },
+  {
+    name: "restore-progress",
+    ...SAMPLE_BACKUP,
+    prepare: (page) => restoreOwnBackup(page, ["databaseDelay"]),
+  },
+  {
+    name: "restore-copy-error",
+    ...SAMPLE_BACKUP,
+    prepare: (page) => restoreOwnBackup(page, ["fileWrite"]),
+  },
+  { name: "restore-result", ...SAMPLE_BACKUP, prepare: (page) => restoreOwnBackup(page) },
+  { name: "restore-saved-copies", ...SAMPLE_BACKUP, prepare: openSavedCopies },
+  {
+    name: "restore-delete-copy-dialog",
+    ...SAMPLE_BACKUP,
+    async prepare(page) {
+      await openSavedCopies(page);
+      await getButton(page, /^Jan 7, 2027 at/).click();
+      await getButton(page, "Delete this copy").click();
+    },
+  },
+];
