@@ -1,6 +1,6 @@
 import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/content/Icon";
 import { IconTile } from "@/components/content/IconTile";
@@ -18,7 +18,9 @@ import { spacing } from "@/theme/tokens";
 
 import type { Setup } from "../model/dashboard";
 
-const LOGO_SIZE = 108;
+const LOGO_SIZES = { standard: 108, compact: 48 };
+/** Below this window height, the standard logo pushes the last step behind the tab bar. */
+const COMPACT_WINDOW_HEIGHT = 640;
 
 interface SetupStep {
   title: string;
@@ -29,13 +31,14 @@ interface SetupStep {
 }
 
 export function FirstRun({ setup }: { setup: Setup }): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const steps = listSetupSteps(setup);
   const nextStep = steps.find(({ isDone }) => !isDone);
 
   return (
     <>
       <View style={styles.welcome}>
-        <Logo size={LOGO_SIZE} />
+        <Logo size={isCompact ? LOGO_SIZES.compact : LOGO_SIZES.standard} />
         <View style={styles.welcomeText}>
           <Text role="heading" variant="largeTitle" color="primary" isCentered isCompact>
             Welcome to Hoursprout

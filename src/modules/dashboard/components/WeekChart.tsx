@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/content/Card";
+import { Text } from "@/components/content/Text";
 import { Chip } from "@/components/controls/Chip";
 import { PeriodStepper } from "@/components/controls/PeriodStepper";
 import { useToday } from "@/hooks/TodayProvider";
@@ -30,6 +31,8 @@ export function WeekChart({ week, studentId }: WeekChartProps): ReactElement {
   const resetWeek = useWeekOffsetStore((state) => state.resetWeek);
   const dateTotals = sumWeekByDate(week, studentId);
   const weekMinutes = sumBy(dateTotals, ({ totalMinutes }) => totalMinutes);
+  // No-break spaces make a narrow title wrap before the duration rather than inside it.
+  const weekDuration = formatDuration(weekMinutes).replaceAll(" ", "\u00A0");
   const scaleMinutes = Math.max(
     MINIMUM_SCALE_MINUTES,
     ...dateTotals.map(({ totalMinutes }) => totalMinutes),
@@ -38,12 +41,17 @@ export function WeekChart({ week, studentId }: WeekChartProps): ReactElement {
   return (
     <Card style={styles.card}>
       <PeriodStepper
-        title={`${formatWeekOffset(week.weekOffset)} · ${formatDuration(weekMinutes)}`}
+        title={`${formatWeekOffset(week.weekOffset)} · ${weekDuration}`}
         subtitle={`${formatWeekRange(week.range, today)} · minutes per day`}
         unitName="week"
         onStep={stepWeek}
       />
       <View style={styles.bars}>
+        {weekMinutes === 0 && (
+          <Text variant="secondary" isCentered isCompact style={styles.emptyMessage}>
+            Time you log shows up here.
+          </Text>
+        )}
         {dateTotals.map(({ date, totalMinutes }) => (
           // Keyed by weekday, so that a bar animates from its height in the previous week.
           <WeekChartBar
@@ -67,5 +75,6 @@ export function WeekChart({ week, studentId }: WeekChartProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   bars: { flexDirection: "row", marginHorizontal: -spacing.sm },
+  emptyMessage: { position: "absolute", top: spacing.xxl, left: 0, right: 0 },
   resetChip: { alignItems: "center", marginBottom: -spacing.sm },
 });

@@ -45,7 +45,13 @@ export function ScopeProgressRow({ scope, studentName }: ScopeProgressRowProps):
 
 const styles = StyleSheet.create({
   row: { gap: 6 },
-  text: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  text: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: spacing.md,
+  },
   label: { flexGrow: 1, flexShrink: 1 },
   figures: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.md },
   amount: { flexShrink: 1 },

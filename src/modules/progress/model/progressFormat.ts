@@ -6,9 +6,12 @@ import type { GoalPace } from "./pace";
 
 /** Examples: "512.5 h / 1,000 h", "94 / 180 days". */
 export function formatGoalProgress({ metric, loggedValue, targetValue }: GoalProgress): string {
-  return metric === "schoolDays"
-    ? `${formatNumber(loggedValue)} / ${formatCount(targetValue, "day")}`
-    : `${formatHours(loggedValue)} / ${formatHours(targetValue)}`;
+  if (metric === "schoolDays") {
+    return `${formatNumber(loggedValue)} / ${formatCount(targetValue, "day")}`;
+  }
+  // Rounding targetValue down to one decimal would make 10.2 of 10.25 hours look met.
+  const targetHours = Math.round((targetValue * 100) / 60) / 100;
+  return `${formatHours(loggedValue)} / ${formatNumber(targetHours)} h`;
 }
 
 /** Rounds up to one decimal, so hours that are still owed never look fewer than they are. */
@@ -21,11 +24,10 @@ export function formatPace({ metric, status, shortfallValue }: GoalPace): string
   if (status === "reached") return "Goal reached";
   if (status === "onPace") return "On pace";
 
-  const shortfall =
-    metric === "schoolDays"
-      ? formatCount(Math.ceil(shortfallValue), "day")
-      : formatRequiredHours(shortfallValue);
-  return status === "behind" ? `${shortfall} behind` : `${shortfall} short`;
+  if (metric === "schoolDays") return `${formatCount(Math.ceil(shortfallValue), "day")} ${status}`;
+  // While the year runs, shortfallValue is an estimate, so it rounds up to whole hours.
+  const minutes = status === "behind" ? Math.ceil(shortfallValue / 60) * 60 : shortfallValue;
+  return `${formatRequiredHours(minutes)} ${status}`;
 }
 
 /** Example: "Needs 27.8 h a week". Returns null when weeklyValue is null. */

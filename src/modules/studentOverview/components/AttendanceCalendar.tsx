@@ -70,7 +70,7 @@ export function AttendanceCalendar({
           ))}
         </View>
       </View>
-      {canBackfill && !student.isArchived && (
+      {canBackfill && (
         <Button
           label="Catch up on earlier days"
           variant="text"

@@ -55,8 +55,8 @@ export function CalendarDay({ day, student }: CalendarDayProps): ReactElement {
       ]}
     >
       <Text
-        variant={status === "schoolDay" ? "bodyBold" : "bodyMedium"}
-        color={TEXT_COLORS[status]}
+        variant={status === "schoolDay" || date === today ? "bodyBold" : "bodyMedium"}
+        color={date === today ? "primary" : TEXT_COLORS[status]}
         isCompact
         style={status === "dayOff" && styles.dayOffText}
       >
@@ -78,7 +78,7 @@ export function CalendarDay({ day, student }: CalendarDayProps): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   // Seven 44-point columns overflow the card on a screen narrower than 360.
-  target: { minWidth: 0, minHeight: sizes.touchTarget, padding: 2 },
+  target: { minWidth: 0, minHeight: sizes.touchTarget, padding: 3 },
   tile: {
     flexGrow: 1,
     alignItems: "center",

@@ -16,6 +16,7 @@ import { filterDaysOffForStudent } from "@/modules/schoolYears/model/dayOff";
 import { findActiveYear, type SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 import { listStudentGrades } from "@/modules/students/data/studentGradeRepository";
 import { findStudent } from "@/modules/students/data/studentRepository";
+import type { Student } from "@/modules/students/model/student";
 import { listSubjects } from "@/modules/subjects/data/subjectRepository";
 
 import {
@@ -44,13 +45,13 @@ export async function loadStudentDetail(
     yearGrades: listYearGrades(student, schoolYears, await listStudentGrades(reader), today),
     scheduledMinutes: sumBy(scheduleItems, ({ durationMinutes }) => durationMinutes),
     scheduledDayCount: listScheduledWeekdays(scheduleItems, studentId).length,
-    activeYear: schoolYear && (await loadStudentYear(reader, studentId, schoolYear, today)),
+    activeYear: schoolYear && (await loadStudentYear(reader, student, schoolYear, today)),
   };
 }
 
 async function loadStudentYear(
   reader: Reader,
-  studentId: string,
+  { id: studentId, isArchived }: Student,
   schoolYear: SchoolYear,
   today: LocalDate,
 ): Promise<StudentYear> {
@@ -62,8 +63,19 @@ async function loadStudentYear(
   const { firstLogDate, loggedDates } = logDates;
   const scheduledWeekdays = listScheduledWeekdays(records.scheduleItems, studentId);
   const studentDaysOff = filterDaysOffForStudent(records.daysOff, studentId);
-  const input = { range: schoolYear, today, scheduledWeekdays, studentDaysOff, loggedDates };
-  const unloggedDates = listUnloggedDates({ ...input, earliestDate: firstLogDate });
+  const unloggedDates = listUnloggedDatesFrom(firstLogDate);
+
+  function listUnloggedDatesFrom(earliestDate: LocalDate | null): LocalDate[] {
+    if (isArchived) return [];
+    return listUnloggedDates({
+      range: schoolYear,
+      earliestDate,
+      today,
+      scheduledWeekdays,
+      studentDaysOff,
+      loggedDates,
+    });
+  }
 
   return {
     schoolYear,
@@ -71,6 +83,6 @@ async function loadStudentYear(
     attendance: { schoolYear, dailyTotals, unloggedDates, scheduledWeekdays, studentDaysOff },
     loggedSubjects: listLoggedSubjects(await listSubjects(reader), records.subjectTotals),
     hasGoalOverrides: records.goals.some((goal) => goal.studentId === studentId),
-    canBackfill: listUnloggedDates({ ...input, earliestDate: schoolYear.startDate }).length > 0,
+    canBackfill: listUnloggedDatesFrom(schoolYear.startDate).length > 0,
   };
 }
