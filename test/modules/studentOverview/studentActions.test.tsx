@@ -23,6 +23,15 @@ test("archives the student and keeps the logs", async () => {
   expect(activityLogs).toHaveLength(2);
 });
 
+test("reverts archiving through Undo", async () => {
+  const { user, database } = await renderDetail();
+  await user.press(getButton(/^Archive student/));
+
+  await user.press(getButton("Undo"));
+
+  expect((await database.readTables()).students).toMatchObject([{ isArchived: false }]);
+});
+
 test("restores an archived student", async () => {
   const { user, database } = await renderDetail({ isArchived: true });
 

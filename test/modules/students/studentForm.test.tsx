@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { flushUpdates, getButton, renderApp } from "../../support/renderApp";
-import { seedSingleStudent } from "../../support/seeds";
+import { buildLog, buildSchoolYear, createSeed, seedSingleStudent } from "../../support/seeds";
 
 async function fillNewStudent(name: string) {
   const app = await renderApp({ route: "/students/new", seed: seedSingleStudent });
@@ -88,4 +88,24 @@ test("shows the not-found state for an unknown studentId", async () => {
   await renderApp({ route: "/students/missing/edit" });
 
   expect(screen.getByText("This student isn't here")).toBeVisible();
+});
+
+test("exports grade 3 for a year that ended before the grade changed to 4", async () => {
+  const { user, services } = await renderApp({
+    route: "/students/ada/edit",
+    seed: createSeed({
+      schoolYears: [buildSchoolYear({ endDate: "2027-01-06" })],
+      activityLogs: [buildLog({ date: "2027-01-06" })],
+    }),
+  });
+  await user.press(screen.getByRole("radio", { name: "Grade 4" }));
+  await user.press(getButton("Save"));
+  await user.press(getButton("Settings"));
+  await user.press(getButton(/^Export/));
+
+  await user.press(getButton("Export CSV"));
+
+  expect(services.storedFiles.get("school-log_2026-27_20270107.csv")).toContain(
+    "2027-01-06,Ada,3,",
+  );
 });
