@@ -5,18 +5,20 @@ import { spacing } from "@/theme/tokens";
 
 import { Icon } from "../content/Icon";
 import { Text } from "../content/Text";
+import { SubmitCountContext } from "../forms/SubmitCountContext";
 import { ScrollIntoViewContext } from "../screens/ScrollContent";
 import { useAnnouncement } from "./useAnnouncement";
 
-/** A field's validation message. It scrolls into view when it appears. */
+/** A field's validation message. It scrolls into view when it appears and on each submit. */
 export function ErrorText({ message }: { message: string }): ReactElement {
   const viewRef = useRef<View>(null);
   const scrollIntoView = use(ScrollIntoViewContext);
+  const submitCount = use(SubmitCountContext);
   useAnnouncement(message);
 
   useEffect(() => {
     if (viewRef.current) scrollIntoView?.(viewRef.current);
-  }, [scrollIntoView]);
+  }, [scrollIntoView, submitCount]);
 
   return (
     <View ref={viewRef} style={styles.row}>

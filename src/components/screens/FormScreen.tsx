@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
 
 import { Button } from "../controls/Button";
 import { Notice } from "../feedback/Notice";
+import { SubmitCountContext } from "../forms/SubmitCountContext";
 import type { FormStatus } from "../forms/useSaveForm";
 import { goBack } from "../navigation/goBack";
 import { UnsavedChangesGuard } from "../navigation/UnsavedChangesGuard";
@@ -32,11 +33,17 @@ export function FormScreen({
   onFinished = goBack,
   ...screenProps
 }: FormScreenProps): ReactElement {
+  const [submitCount, setSubmitCount] = useState(0);
   const leaveScreen = useEffectEvent(onFinished);
 
   useEffect(() => {
     if (isFinished) leaveScreen();
   }, [isFinished]);
+
+  function submitForm(): void {
+    setSubmitCount(submitCount + 1);
+    onSubmit();
+  }
 
   const footer = (
     <>
@@ -46,16 +53,16 @@ export function FormScreen({
         label={submitLabel}
         isBusy={isSaving || isFinished}
         isDisabled={isSubmitDisabled}
-        onPress={onSubmit}
+        onPress={submitForm}
       />
       {secondaryAction}
     </>
   );
 
   return (
-    <>
+    <SubmitCountContext value={submitCount}>
       <StackScreen isModal footer={footer} {...screenProps} />
       <UnsavedChangesGuard isEnabled={hasUnsavedChanges && !isFinished} />
-    </>
+    </SubmitCountContext>
   );
 }

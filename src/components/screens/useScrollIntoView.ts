@@ -1,0 +1,54 @@
+import { type RefObject, useCallback, useRef } from "react";
+import type { View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+
+interface ScrollIntoView {
+  scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
+  /** The fixed view around the scroll view. */
+  viewportRef: RefObject<View | null>;
+  /** The view that scrolls. */
+  contentRef: RefObject<View | null>;
+  /** Centers view unless it is visible. Of the views requested in one tick, the topmost wins. */
+  scrollIntoView: (view: View) => void;
+}
+
+interface Bounds {
+  top: number;
+  bottom: number;
+}
+
+export function useScrollIntoView(): ScrollIntoView {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const viewportRef = useRef<View>(null);
+  const contentRef = useRef<View>(null);
+  const requestedViewsRef = useRef<View[]>([]);
+
+  const scrollIntoView = useCallback((view: View) => {
+    async function scrollToTopmostView(): Promise<void> {
+      const [viewport, content] = await Promise.all([
+        measureBounds(viewportRef.current),
+        measureBounds(contentRef.current),
+      ]);
+      const targets = await Promise.all(requestedViewsRef.current.splice(0).map(measureBounds));
+      const [target] = targets.sort((first, second) => first.top - second.top);
+      if (!target || (target.top >= viewport.top && target.bottom <= viewport.bottom)) return;
+
+      const freeHeight = Math.max(0, viewport.bottom - viewport.top - (target.bottom - target.top));
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(0, target.top - content.top - freeHeight / 2),
+      });
+    }
+
+    requestedViewsRef.current.push(view);
+    void scrollToTopmostView();
+  }, []);
+
+  return { scrollViewRef, viewportRef, contentRef, scrollIntoView };
+}
+
+/** Resolves to window coordinates. Stays pending for an unmounted view. */
+function measureBounds(view: View | null): Promise<Bounds> {
+  return new Promise((resolve) => {
+    view?.measureInWindow((_left, top, _width, height) => resolve({ top, bottom: top + height }));
+  });
+}
