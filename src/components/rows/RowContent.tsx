@@ -37,21 +37,19 @@ export function RowContent({
   return (
     <View style={styles.row}>
       {leading}
-      <View style={styles.text}>
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={subtitleLineLimit}>
-            {subtitle}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={subtitleLineLimit}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? <Text variant="bodyStrong">{value}</Text> : null}
       </View>
-      {value ? (
-        <Text variant="bodyStrong" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
     </View>
   );
@@ -66,6 +64,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
-  value: { maxWidth: "40%", textAlign: "right" },
+  // With large text, value wraps beneath the title instead of narrowing it.
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: "54%" },
 });
