@@ -6,16 +6,13 @@ import { Card } from "@/components/content/Card";
 import type { IconName } from "@/components/content/Icon";
 import { IconTile } from "@/components/content/IconTile";
 import { Text } from "@/components/content/Text";
-import { ControlledTextField } from "@/components/forms/ControlledTextField";
 import { layoutStyles } from "@/components/screens/layoutStyles";
 import { spacing } from "@/theme/tokens";
 
 import type { GoalMetric } from "../model/goal";
 import { getInheritedText } from "../model/goalsForm";
+import { GoalField } from "./GoalField";
 import type { GoalsControl } from "./goalsControl";
-
-const HOURS_INPUT_PROPS = { suffix: "hours", inputMode: "decimal" } as const;
-const DAYS_INPUT_PROPS = { suffix: "days", inputMode: "numeric" } as const;
 
 interface GoalCardProps {
   control: GoalsControl;
@@ -40,8 +37,8 @@ export function GoalCard({
 }: GoalCardProps): ReactElement | null {
   const entries = useWatch({ control, name: "entries" });
   const visibleEntries = entries
-    .map((entry, index) => ({ ...entry, index }))
-    .filter((entry) => entry.studentId === studentId && entry.metric === metric);
+    .map((entry, index) => ({ entry, index }))
+    .filter(({ entry }) => entry.studentId === studentId && entry.metric === metric);
   if (visibleEntries.length === 0) return null;
 
   return (
@@ -55,14 +52,13 @@ export function GoalCard({
           {description ? <Text variant="secondary">{description}</Text> : null}
         </View>
       </View>
-      {visibleEntries.map((entry) => (
-        <ControlledTextField
-          key={entry.index}
+      {visibleEntries.map(({ entry, index }) => (
+        <GoalField
+          key={index}
           control={control}
-          name={`entries.${entry.index}.text`}
-          label={entry.label}
-          placeholder={getInheritedText(entry, entries) || "No goal"}
-          {...(metric === "schoolDays" ? DAYS_INPUT_PROPS : HOURS_INPUT_PROPS)}
+          entry={entry}
+          entryIndex={index}
+          inheritedText={getInheritedText(entry, entries)}
         />
       ))}
       {children}

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { z } from "zod";
 
-import { Button } from "@/components/controls/Button";
-import { Notice } from "@/components/feedback/Notice";
 import { ControlledTextField } from "@/components/forms/ControlledTextField";
+import { SheetForm } from "@/components/forms/SheetForm";
 import { useSaveForm } from "@/components/forms/useSaveForm";
 import { setMinimumDayMinutes } from "@/modules/schoolYears/data/schoolYearRepository";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
@@ -31,10 +30,8 @@ export function MinimumDayForm({ schoolYear, onSaved }: MinimumDayFormProps): Re
   });
 
   return (
-    <>
+    <SheetForm {...status}>
       <ControlledTextField control={form.control} {...MINIMUM_DAY_FIELD_PROPS} />
-      {status.errorMessage ? <Notice tone="danger" message={status.errorMessage} /> : null}
-      <Button label="Save" isBusy={status.isSaving} onPress={status.onSubmit} />
-    </>
+    </SheetForm>
   );
 }

@@ -1,3 +1,5 @@
+import type { SubjectType } from "@/modules/subjects/model/subject";
+
 /** `homeMinutes` counts only logs with isAway = false. */
 export type GoalMetric = "minutes" | "homeMinutes" | "schoolDays";
 
@@ -6,6 +8,10 @@ export interface GoalScope {
   metric: GoalMetric;
   /** Null is the overall total. Always null for schoolDays and never null for homeMinutes. */
   typeId: string | null;
+}
+
+export interface LabeledScope extends GoalScope {
+  label: string;
 }
 
 export interface Goal extends GoalScope {
@@ -23,6 +29,18 @@ export interface YearGoals {
 
 export function getScopeKey({ metric, typeId }: GoalScope): string {
   return `${metric}:${typeId ?? "overall"}`;
+}
+
+/** Every scope that can have a goal, in display order. */
+export function listScopes(subjectTypes: readonly SubjectType[]): LabeledScope[] {
+  return [
+    { metric: "minutes", typeId: null, label: "Overall" },
+    ...subjectTypes.flatMap(({ id, name }): LabeledScope[] => [
+      { metric: "minutes", typeId: id, label: name },
+      { metric: "homeMinutes", typeId: id, label: `${name} at home` },
+    ]),
+    { metric: "schoolDays", typeId: null, label: "School days" },
+  ];
 }
 
 /** An override replaces the default of its scope, and a targetValue of 0 means no goal. */

@@ -2,17 +2,20 @@ import { z } from "zod";
 
 import type { SubjectType } from "@/modules/subjects/model/subject";
 
-import { getScopeKey, type Goal, type GoalScope, type YearGoals } from "./goal";
+import {
+  getScopeKey,
+  type Goal,
+  type GoalScope,
+  type LabeledScope,
+  listScopes,
+  type YearGoals,
+} from "./goal";
 import {
   formatHoursText,
   formatTargetText,
   minimumDayHoursSchema,
   parseTargetText,
 } from "./targetText";
-
-interface LabeledScope extends GoalScope {
-  label: string;
-}
 
 /** One input of the goals editor. */
 export interface GoalEntry extends LabeledScope, Pick<Goal, "studentId"> {
@@ -77,21 +80,4 @@ export function findInvalidEntry(entries: readonly GoalEntry[]): GoalEntry | nul
 /** True for the scopes that the editor shows under "More goals". */
 export function isOptionalScope({ metric }: GoalScope): boolean {
   return metric !== "minutes";
-}
-
-function listScopes(subjectTypes: readonly SubjectType[]): LabeledScope[] {
-  return [
-    { metric: "minutes", typeId: null, label: "Overall" },
-    ...subjectTypes.map(({ id, name }): LabeledScope => ({
-      metric: "minutes",
-      typeId: id,
-      label: name,
-    })),
-    { metric: "schoolDays", typeId: null, label: "School days" },
-    ...subjectTypes.map(({ id, name }): LabeledScope => ({
-      metric: "homeMinutes",
-      typeId: id,
-      label: `${name} at home`,
-    })),
-  ];
 }
