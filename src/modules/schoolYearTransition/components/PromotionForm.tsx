@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { SummaryCard } from "@/components/content/SummaryCard";
 import { Button } from "@/components/controls/Button";
+import { Notice } from "@/components/feedback/Notice";
 import { showToast } from "@/components/feedback/toast";
 import { ChoiceRow } from "@/components/rows/ChoiceRow";
 import { RowGroup } from "@/components/rows/RowGroup";
@@ -35,6 +35,7 @@ export function PromotionForm({
   return (
     <FormScreen
       title={title}
+      subtitle={schoolYear.name}
       hasUnsavedChanges={false}
       isSaving={write.status === "pending"}
       isFinished={write.status === "success"}
@@ -47,12 +48,11 @@ export function PromotionForm({
         )
       }
     >
-      <SummaryCard
+      <Notice
         icon="school"
-        headline={`Welcome to ${schoolYear.name}`}
-        description={
+        message={
           hasCandidates
-            ? "Choose who moves up. Records for earlier years keep the grades they had."
+            ? "Choose who moves up for the new year. Earlier years keep the grades they had."
             : "There is no one to move up this year."
         }
       />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 
 import { Text } from "@/components/content/Text";
@@ -30,10 +30,16 @@ export function SchoolYearForm({
   const start = useController({ control: form.control, name: "startDate" });
   const end = useController({ control: form.control, name: "endDate" });
   const range = { startDate: start.field.value, endDate: end.field.value };
+  const [suggestedName, setSuggestedName] = useState(suggestSchoolYearName(defaultValues));
 
+  /** The name follows the dates until the user types a different one. */
   function changeRange(nextRange: DateRange): void {
-    const isNameSuggested = form.getValues("name") === suggestSchoolYearName(range);
-    if (isNameSuggested) form.setValue("name", suggestSchoolYearName(nextRange));
+    const isNameSuggested = form.getValues("name") === suggestedName;
+    if (isNameSuggested && nextRange.startDate < nextRange.endDate) {
+      const nextName = suggestSchoolYearName(nextRange);
+      setSuggestedName(nextName);
+      form.setValue("name", nextName);
+    }
     start.field.onChange(nextRange.startDate);
     end.field.onChange(nextRange.endDate);
   }
@@ -46,9 +52,7 @@ export function SchoolYearForm({
         errorMessage={end.fieldState.error?.message}
         onChange={changeRange}
       />
-      <Text variant="secondary">
-        Everything you log between these dates counts toward this year.
-      </Text>
+      <Text variant="secondary">Logs between these dates count toward this year.</Text>
       {children(range)}
     </FormScreen>
   );

@@ -44,12 +44,16 @@ export function suggestNextSchoolYear(
   return addName(suggestRangeContaining(today, existingYears));
 }
 
-/** Examples: "2026-27", "2026" within one calendar year, "Summer 2026" within May to September. */
+/** Examples: "2026-27" (also for only the spring of 2027), "Summer 2027", "2027". */
 export function suggestSchoolYearName({ startDate, endDate }: DateRange): string {
-  const startYear = startDate.slice(0, 4);
-  if (!endDate.startsWith(startYear)) return `${startYear}-${endDate.slice(2, 4)}`;
+  const startYear = Number(startDate.slice(0, 4));
+  const endYearSuffix = endDate.slice(2, 4);
+  if (endDate > `${startYear}-12-31`) return `${startYear}-${endYearSuffix}`;
+
   const isSummer = startDate >= `${startYear}-05-01` && endDate <= `${startYear}-09-30`;
-  return isSummer ? `Summer ${startYear}` : startYear;
+  if (isSummer) return `Summer ${startYear}`;
+  const isSpring = endDate <= `${startYear}-07-31`;
+  return isSpring ? `${startYear - 1}-${endYearSuffix}` : String(startYear);
 }
 
 function addName(range: DateRange): SchoolYearInput {
