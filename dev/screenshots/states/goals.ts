@@ -14,9 +14,9 @@ export const screenStates: ScreenState[] = [
     scenario: "sampleFamily",
     async prepare(page) {
       await getButton(page, /^More goals/).click();
-      await page.getByLabel("School days").fill("180");
-      await page.getByLabel("Hours that make a school day").fill("4");
-      await page.getByLabel("Core at home").fill("400");
+      await page.getByRole("textbox", { name: "School days" }).fill("180");
+      await page.getByRole("textbox", { name: "Hours that make a school day" }).fill("4");
+      await page.getByRole("textbox", { name: "Core at home" }).fill("400");
     },
   },
   {
@@ -24,7 +24,7 @@ export const screenStates: ScreenState[] = [
     route: ROUTE,
     scenario: "sampleFamily",
     async prepare(page) {
-      await page.getByLabel("Overall").fill("20000");
+      await page.getByRole("textbox", { name: "Overall" }).fill("20000");
       await getButton(page, "Save").click();
     },
   },

@@ -73,11 +73,32 @@ export const screenStates: ScreenState[] = [
     },
   },
   { name: "years-promotion-none", route: "/school-years/promotion" },
+  {
+    name: "years-notice-switch",
+    ...LIST,
+    async prepare(page) {
+      await activateNextYear(page);
+      await pressButtons(page, ["Close", "Back", "Back"]);
+    },
+  },
+  {
+    name: "years-notice-promotion",
+    ...LIST,
+    async prepare(page) {
+      await addNextYear(page);
+      await pressButtons(page, [/^2026-27/, "Delete school year", "Delete"]);
+      await getButton(page, "Add a school year").waitFor();
+      await getButton(page, "Back").click();
+    },
+  },
 ];
 
+async function pressButtons(page: Page, names: readonly (string | RegExp)[]): Promise<void> {
+  for (const name of names) await getButton(page, name).click();
+}
+
 async function addNextYear(page: Page): Promise<void> {
-  await getButton(page, "Add a school year").click();
-  await getButton(page, "Save").click();
+  await pressButtons(page, ["Add a school year", "Save"]);
 }
 
 async function openNextYear(page: Page): Promise<void> {
@@ -88,4 +109,5 @@ async function openNextYear(page: Page): Promise<void> {
 async function activateNextYear(page: Page): Promise<void> {
   await openNextYear(page);
   await getButton(page, "Make active").click();
+  await getButton(page, "Keep current grades").waitFor();
 }
