@@ -23,7 +23,14 @@ export const screenStates: ScreenState[] = [
       await page.getByRole("checkbox", { name: "January 5, Ada, Cora" }).click();
     },
   },
-  { name: "backfill-caught-up", ...TWO_WEEKS, prepare: logAllDays },
+  {
+    name: "backfill-caught-up",
+    ...TWO_WEEKS,
+    async prepare(page) {
+      await logAllDays(page);
+      await page.getByText("All caught up").waitFor();
+    },
+  },
   { name: "backfill-save-error", ...TWO_WEEKS, faults: ["databaseWrite"], prepare: logAllDays },
   { name: "backfill-no-schedule", route: "/logs/backfill", scenario: "singleStudent" },
   { name: "backfill-stress", route: "/logs/backfill", scenario: "stressTest" },

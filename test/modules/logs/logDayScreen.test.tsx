@@ -152,7 +152,7 @@ describe("a weekday without items", () => {
   });
 
   test("shows new items and keeps other edits on return from the editor", async () => {
-    const { user, database } = await openLogDay("?date=2027-01-06");
+    const { user } = await openLogDay("?date=2027-01-06");
     await user.press(getCheckbox("Math for Ada"));
     await user.press(getButton("No schedule for Wednesday, Edit schedule"));
 
