@@ -74,5 +74,12 @@ export const screenStates: ScreenState[] = [
   },
   { name: "history-delete-dialog", ...SAMPLE, prepare: openDeleteDialog },
   { name: "history-delete-error", ...SAMPLE, faults: ["databaseWrite"], prepare: deleteYesterday },
-  { name: "history-undo-toast", ...SAMPLE, prepare: deleteYesterday },
+  {
+    name: "history-undo-toast",
+    ...SAMPLE,
+    async prepare(page) {
+      await deleteYesterday(page);
+      await getButton(page, "Undo").waitFor();
+    },
+  },
 ];

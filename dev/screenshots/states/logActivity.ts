@@ -51,7 +51,7 @@ export const screenStates: ScreenState[] = [
     route: "/logs/new",
     async prepare(page) {
       await getButton(page, "Add a student").click();
-      await page.getByLabel("Name").fill("Ada");
+      await page.getByRole("textbox", { name: "Name" }).fill("Ada");
       await page.getByRole("radio", { name: "Grade 3" }).click();
       await getButton(page, "Save").click();
       await getButton(page, "Add a subject").waitFor();

@@ -259,7 +259,7 @@ describe("selection", () => {
 
     await deleteSelection();
 
-    await user.press(getButton("Clear all"));
+    await user.press(getButton("Reset filters"));
     expect(listRowNames()).toEqual([BEN_ART, OLDER_BEN_MATH]);
   });
 

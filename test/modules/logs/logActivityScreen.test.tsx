@@ -206,6 +206,18 @@ describe("validation", () => {
 });
 
 describe("date", () => {
+  test.each([
+    ["2027-01-08", "2027-01-08"],
+    ["2027-01-09", "2027-01-07"],
+    ["2026-02-31", "2027-01-07"],
+  ])("the date param %s gives a log dated %s", async (dateParam, expectedDate) => {
+    const { user, readLogs } = await fillForm({ route: `/logs/new?date=${dateParam}` });
+
+    await user.press(getButton("Save"));
+
+    expect(await readLogs()).toMatchObject([{ date: expectedDate }]);
+  });
+
   test("limits the picker to tomorrow", async () => {
     const { user } = await fillForm();
 

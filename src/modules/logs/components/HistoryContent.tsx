@@ -33,6 +33,7 @@ export function HistoryContent({ options }: { options: LogOptions }): ReactEleme
 
   const { data: logs = [], isPlaceholderData, fetchNextPage } = logsQuery;
   const { selectedIds } = selection;
+  const items = buildHistoryItems(logs, options);
   const hasLogs = logs.length > 0;
   const isSearching = filters.searchText.trim() !== "";
   // Placeholder data belongs to the previous filters, so it cannot show that there are no logs.
@@ -59,7 +60,7 @@ export function HistoryContent({ options }: { options: LogOptions }): ReactEleme
   const results = hasLogs ? (
     <HistoryList
       ref={listRef}
-      items={buildHistoryItems(logs, options)}
+      items={items}
       isSearching={isSearching}
       selection={selection}
       // Cancelling a reload that a commit started would leave stale pages on screen.

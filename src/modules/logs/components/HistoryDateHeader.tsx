@@ -54,10 +54,11 @@ export function HistoryDateHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: sizes.input,
+    minHeight: sizes.button,
     flexDirection: "row",
     alignItems: "center",
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   // Aligns with the check marks of the rows beneath.
   checkMark: {

@@ -79,7 +79,8 @@ export function HistoryFilterBar({
       {hasChosenFilter(filters) && (
         <Chip
           role="button"
-          label="Clear all"
+          label="Reset"
+          accessibleName="Reset filters"
           icon="close"
           onPress={() => onChange(EMPTY_FILTERS)}
         />

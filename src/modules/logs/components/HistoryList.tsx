@@ -14,7 +14,7 @@ import { HistoryLogRow } from "./HistoryLogRow";
 interface HistoryListProps {
   ref: Ref<FlashListRef<HistoryItem>>;
   items: readonly HistoryItem[];
-  /** Shows whole notes, since a match may lie beyond the first line. */
+  /** Shows more of each note, since a match may lie beyond the first line. */
   isSearching: boolean;
   selection: LogSelection;
   onEndReached: () => void;

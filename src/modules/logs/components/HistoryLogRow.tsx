@@ -12,6 +12,8 @@ import { sizes } from "@/theme/tokens";
 
 import type { LogItem } from "../model/historyItem";
 
+const EXPANDED_LINE_LIMIT = 4;
+
 interface HistoryLogRowProps {
   item: LogItem;
   isNoteExpanded: boolean;
@@ -62,7 +64,7 @@ export function HistoryLogRow({
         <RowContent
           {...rowText}
           leading={leading}
-          subtitleLineLimit={isNoteExpanded ? undefined : 1}
+          subtitleLineLimit={isNoteExpanded ? EXPANDED_LINE_LIMIT : 1}
         />
       </Touchable>
     </CardSegment>

@@ -8,13 +8,12 @@ import { findYearContaining } from "@/modules/schoolYears/model/schoolYear";
 import { SubjectField } from "@/modules/subjects/components/SubjectField";
 
 import type { ActivityLog } from "../model/activityLog";
+import { OUTSIDE_YEARS_HINT } from "../model/logDate";
 import type { LogFormOutput, LogFormValues } from "../model/logForm";
 import { listSelectableRecords, type LogOptions } from "../model/logOptions";
 import { LogDateField } from "./LogDateField";
 import { NoteField } from "./NoteField";
 import { StudentsField } from "./StudentsField";
-
-const OUTSIDE_YEARS_HINT = "This date is outside your school years, so it counts toward no goal.";
 
 interface LogFieldsProps {
   control: Control<LogFormValues, unknown, LogFormOutput>;

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/components/content/Icon";
 import { IconTile } from "@/components/content/IconTile";
@@ -45,12 +46,14 @@ export function RecordFilter({
 
   return (
     <>
-      <FilterChip
-        filterName={filterName}
-        valueText={choices.find(({ id }) => id === selectedId)?.name}
-        isStretched={isStretched}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <View style={isStretched ? styles.stretchedChip : styles.limitedChip}>
+        <FilterChip
+          filterName={filterName}
+          valueText={choices.find(({ id }) => id === selectedId)?.name}
+          isStretched={isStretched}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </View>
       {isSheetOpen && (
         <Sheet title={filterName} onClose={() => setIsSheetOpen(false)}>
           <RowGroup>
@@ -78,3 +81,9 @@ export function RecordFilter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Truncates a long name, which would take a whole row of the pinned filter bar from the list.
+  limitedChip: { maxWidth: "48%" },
+  stretchedChip: { flexGrow: 1 },
+});

@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import { durationSchema } from "@/lib/duration";
-import { isLocalDate, type LocalDate, localDateSchema } from "@/lib/localDate";
+import { type LocalDate, localDateSchema } from "@/lib/localDate";
 
-import { type ActivityLog, getMaximumLogDate, type LogInput, noteSchema } from "./activityLog";
+import { type ActivityLog, type LogInput, noteSchema } from "./activityLog";
 import { listSelectableRecords, type LogOptions } from "./logOptions";
 
 export const logFormSchema = z.object({
+  // The pipe lets the input type be empty while the output type has a first element.
   studentIds: z.array(z.string()).pipe(z.array(z.string()).nonempty("Choose a student.")),
   subjectId: z.string().min(1, "Choose a subject."),
   durationMinutes: durationSchema,
@@ -18,29 +19,22 @@ export const logFormSchema = z.object({
 export type LogFormValues = z.input<typeof logFormSchema>;
 export type LogFormOutput = z.output<typeof logFormSchema>;
 
-interface NewLogContext {
-  /** In order of precedence. An id that is unknown or archived is skipped. */
-  preferredStudentIds: readonly (string | null | undefined)[];
-  /** Replaced by today unless it is a valid log date. */
-  requestedDate: string | undefined;
-  today: LocalDate;
-}
-
+/** Preselects the first of preferredStudentIds that is selectable, or else the only student. */
 export function buildNewLogValues(
   options: Pick<LogOptions, "students" | "subjects">,
-  { preferredStudentIds, requestedDate = "", today }: NewLogContext,
+  preferredStudentIds: readonly (string | null | undefined)[],
+  date: LocalDate,
 ): LogFormValues {
   const students = listSelectableRecords(options.students);
   const studentId =
     preferredStudentIds.find((preferredId) => students.some(({ id }) => id === preferredId)) ??
     getOnlyId(students);
-  const isDateValid = isLocalDate(requestedDate) && requestedDate <= getMaximumLogDate(today);
 
   return {
     studentIds: studentId ? [studentId] : [],
     subjectId: getOnlyId(listSelectableRecords(options.subjects)) ?? "",
     durationMinutes: 0,
-    date: isDateValid ? requestedDate : today,
+    date,
     note: "",
     isAway: false,
   };

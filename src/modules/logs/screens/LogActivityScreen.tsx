@@ -9,6 +9,7 @@ import { useSelectedStudentStore } from "@/modules/students/store/selectedStuden
 
 import { NewLogForm } from "../components/NewLogForm";
 import { useLogOptions } from "../hooks/useLogOptions";
+import { parseLogDateParam } from "../model/logDate";
 import { buildNewLogValues } from "../model/logForm";
 import { listSelectableRecords, type LogOptions } from "../model/logOptions";
 
@@ -30,11 +31,11 @@ export function LogActivityScreen(): ReactElement {
       );
     }
 
-    const defaultValues = buildNewLogValues(options, {
-      preferredStudentIds: [studentId, selectedStudentId],
-      requestedDate: date,
-      today,
-    });
+    const defaultValues = buildNewLogValues(
+      options,
+      [studentId, selectedStudentId],
+      parseLogDateParam(date, today),
+    );
     return <NewLogForm title={TITLE} options={options} defaultValues={defaultValues} />;
   }
 
