@@ -45,6 +45,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { minWidth: 0, fontVariant: ["tabular-nums"] },
+  base: { minWidth: 0, flexShrink: 0, fontVariant: ["tabular-nums"] },
   centered: { textAlign: "center" },
 });
