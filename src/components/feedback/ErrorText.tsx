@@ -6,7 +6,7 @@ import { spacing } from "@/theme/tokens";
 import { Icon } from "../content/Icon";
 import { Text } from "../content/Text";
 import { SubmitCountContext } from "../forms/SubmitCountContext";
-import { ScrollIntoViewContext } from "../screens/ScrollContent";
+import { ScrollIntoViewContext } from "../screens/useScrollIntoView";
 import { useAnnouncement } from "./useAnnouncement";
 
 /** A field's validation message. It scrolls into view when it appears and on each submit. */

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,6 +11,7 @@ import { IconButton } from "../controls/IconButton";
 import { Backdrop } from "./Backdrop";
 import { DiscardChangesDialog } from "./DiscardChangesDialog";
 import { Overlay } from "./Overlay";
+import { SheetBody } from "./SheetBody";
 import { SheetContext } from "./SheetContext";
 
 interface SheetProps {
@@ -50,17 +51,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           style={[styles.sheet, { marginHorizontal }]}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-              <View style={styles.header}>
-                <Text role="heading" variant="title" isCompact style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton icon="close" label="Close" variant="tinted" onPress={requestClose} />
-              </View>
-              <SheetContext value={setHasUnsavedChanges}>{children}</SheetContext>
+          <SheetBody>
+            <View style={styles.header}>
+              <Text role="heading" variant="title" isCompact style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" variant="tinted" onPress={requestClose} />
             </View>
-          </BottomSheetScrollView>
+            <SheetContext value={setHasUnsavedChanges}>{children}</SheetContext>
+          </SheetBody>
         </BottomSheet>
       </Overlay>
       {isConfirmingDiscard && (
@@ -89,7 +88,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.inactiveControl,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   title: { flex: 1 },
 }));

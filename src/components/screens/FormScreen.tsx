@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
 
 import { Button } from "../controls/Button";
 import { Notice } from "../feedback/Notice";
-import { SubmitCountContext } from "../forms/SubmitCountContext";
+import { SubmitCountContext, useSubmitCount } from "../forms/SubmitCountContext";
 import type { FormStatus } from "../forms/useSaveForm";
 import { goBack } from "../navigation/goBack";
 import { UnsavedChangesGuard } from "../navigation/UnsavedChangesGuard";
@@ -33,17 +33,12 @@ export function FormScreen({
   onFinished = goBack,
   ...screenProps
 }: FormScreenProps): ReactElement {
-  const [submitCount, setSubmitCount] = useState(0);
+  const { submitCount, submitForm } = useSubmitCount(onSubmit);
   const leaveScreen = useEffectEvent(onFinished);
 
   useEffect(() => {
     if (isFinished) leaveScreen();
   }, [isFinished]);
-
-  function submitForm(): void {
-    setSubmitCount(submitCount + 1);
-    onSubmit();
-  }
 
   const footer = (
     <>

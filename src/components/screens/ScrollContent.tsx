@@ -1,16 +1,17 @@
-import { createContext, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { type RefreshControlProps, StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 
 import { spacing } from "@/theme/tokens";
 
 import { layoutStyles } from "./layoutStyles";
-import { useScrollIntoView } from "./useScrollIntoView";
+import { ScrollIntoViewContext, useScrollIntoView } from "./useScrollIntoView";
 
 /** Distance kept between the focused input and the keyboard: the footer and one error line. */
 const KEYBOARD_OFFSET = 130;
-
-export const ScrollIntoViewContext = createContext<((view: View) => void) | null>(null);
 
 interface ScrollContentProps {
   paddingBottom: number;
@@ -24,7 +25,8 @@ export function ScrollContent({
   refreshControl,
   children,
 }: ScrollContentProps): ReactElement {
-  const { scrollViewRef, viewportRef, contentRef, scrollIntoView } = useScrollIntoView();
+  const { scrollViewRef, viewportRef, contentRef, scrollIntoView } =
+    useScrollIntoView<KeyboardAwareScrollViewRef>();
 
   return (
     <View ref={viewportRef} style={layoutStyles.fill}>

@@ -1,9 +1,14 @@
-import { type RefObject, useCallback, useRef } from "react";
+import { createContext, type RefObject, useCallback, useRef } from "react";
 import type { View } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
-interface ScrollIntoView {
-  scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
+export const ScrollIntoViewContext = createContext<((view: View) => void) | null>(null);
+
+interface Scrollable {
+  scrollTo: (options: { y: number }) => void;
+}
+
+interface ScrollIntoView<ScrollViewRef> {
+  scrollViewRef: RefObject<ScrollViewRef | null>;
   /** The fixed view around the scroll view. */
   viewportRef: RefObject<View | null>;
   /** The view that scrolls. */
@@ -17,8 +22,10 @@ interface Bounds {
   bottom: number;
 }
 
-export function useScrollIntoView(): ScrollIntoView {
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+export function useScrollIntoView<
+  ScrollViewRef extends Scrollable,
+>(): ScrollIntoView<ScrollViewRef> {
+  const scrollViewRef = useRef<ScrollViewRef>(null);
   const viewportRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
   const requestedViewsRef = useRef<View[]>([]);
