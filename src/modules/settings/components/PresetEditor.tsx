@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from "react";
 
-import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
-import { Notice } from "@/components/feedback/Notice";
 import { DurationField } from "@/components/forms/DurationField";
 import { Field } from "@/components/forms/Field";
+import { SheetForm } from "@/components/forms/SheetForm";
 import { usePreference } from "@/modules/preferences/hooks/usePreferences";
 import { useSavePreferences } from "@/modules/preferences/hooks/useSavePreferences";
 import { presetMinutesSchema } from "@/modules/preferences/model/preferences";
@@ -27,7 +26,12 @@ export function PresetEditor(): ReactElement {
   }
 
   return (
-    <>
+    <SheetForm
+      submitLabel="Add preset"
+      hasUnsavedChanges={newMinutes !== 0}
+      errorMessage={saveErrorMessage}
+      onSubmit={() => savePresets("addition", [...presetMinutes, newMinutes])}
+    >
       <Field
         label="Shown when you log"
         hint="Tap one to remove it."
@@ -58,11 +62,6 @@ export function PresetEditor(): ReactElement {
         errorMessage={errorMessages.addition}
         onChange={setNewMinutes}
       />
-      {saveErrorMessage ? <Notice tone="danger" message={saveErrorMessage} /> : null}
-      <Button
-        label="Add preset"
-        onPress={() => savePresets("addition", [...presetMinutes, newMinutes])}
-      />
-    </>
+    </SheetForm>
   );
 }
