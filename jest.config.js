@@ -22,6 +22,8 @@ function buildProject(platform) {
     setupFilesAfterEnv: ["<rootDir>/test/support/setUpTests.ts"],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
+      // The entry that Metro uses. The worklets plugin cannot transform the CommonJS build.
+      "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
       // expo-router/testing-library installs this mock, under which the draggable list loops.
       "^react-native-reanimated/mock$": "<rootDir>/test/support/actualReanimated.js",
     },
