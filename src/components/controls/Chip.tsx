@@ -90,5 +90,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   stretchedPill: { gap: 2, paddingHorizontal: spacing.xs },
   selectedPill: { borderColor: colors.primary, backgroundColor: colors.tint },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: 240 },
 }));
