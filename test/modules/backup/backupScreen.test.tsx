@@ -6,6 +6,7 @@ import { readPreferences } from "@/modules/preferences/data/preferencesRepositor
 
 import { flushUpdates, getButton, renderApp } from "../../support/renderApp";
 import { seedSingleStudent } from "../../support/seeds";
+import { createTestDatabase } from "../../support/testDatabase";
 import { EDITED_PREFERENCES } from "./backupFixtures";
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -130,6 +131,17 @@ describe("confirmation", () => {
 });
 
 describe("failures", () => {
+  test("shares a backup when the summary cannot be loaded", async () => {
+    const database = await createTestDatabase(seedSingleStudent);
+    database.failNextStatement(/^select count\(\*\), sum/);
+    const { user, services } = await renderApp({ route: "/backup", database });
+    expect(screen.getByText("Couldn't load this")).toBeVisible();
+
+    await user.press(getButton("Back up now"));
+
+    expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
+  });
+
   test("explains a failed file write", async () => {
     const { user, services } = await renderBackup();
     services.files.writeText.mockRejectedValueOnce(new Error("ENOSPC"));

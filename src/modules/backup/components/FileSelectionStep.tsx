@@ -6,6 +6,8 @@ import { Text } from "@/components/content/Text";
 import { Button } from "@/components/controls/Button";
 import { useAnnouncement } from "@/components/feedback/useAnnouncement";
 import { Dialog } from "@/components/overlays/Dialog";
+import { Row } from "@/components/rows/Row";
+import { RowGroup } from "@/components/rows/RowGroup";
 import { StackScreen } from "@/components/screens/StackScreen";
 import { forwardDocument } from "@/services/forwardedDocument";
 import type { PickedDocument } from "@/services/services";
@@ -54,6 +56,18 @@ export function FileSelectionStep({
         />
       )}
       <SavedCopyList isDisabled={isLoading} onSelect={selectSavedCopy} />
+      <RowGroup label="Moving to a new phone?">
+        <Row
+          icon="share"
+          title="On the old phone"
+          subtitle="Settings › Backup & Restore › Back up now"
+        />
+        <Row
+          icon="download"
+          title="On the new phone"
+          subtitle="Download that file, then choose it here"
+        />
+      </RowGroup>
       {selection?.kind === "csv" && (
         <Dialog
           title="This looks like a spreadsheet"

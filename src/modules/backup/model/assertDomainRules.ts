@@ -7,8 +7,8 @@ import { intersectRanges, type LocalDate } from "@/lib/localDate";
 import { createCorruptBackupError, RECORD_LABELS } from "./backup";
 
 /**
- * Checks the rules that span columns or rows. Quarters and days off may lie outside their school
- * year, because the year's dates can be edited after they are stored.
+ * Checks the rules that span columns or rows. Days off may lie outside their school year,
+ * because the year's dates can be edited after they are stored.
  */
 export function assertDomainRules(tables: Dataset): void {
   assertSingleActiveYear(tables.schoolYears);

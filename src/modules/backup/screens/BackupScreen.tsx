@@ -22,6 +22,8 @@ export function BackupScreen(): ReactElement {
   const summaryQuery = useRecordSummary();
   const backup = useBackupShare();
   const { fileShare, sizeErrorMessage, confirmation } = backup;
+  // A corrupt index fails the summary but not a backup, which reads only the tables.
+  const isEmpty = summaryQuery.isSuccess && !hasRecords(summaryQuery.data);
 
   const footer = (
     <>
@@ -33,7 +35,7 @@ export function BackupScreen(): ReactElement {
       <Button
         label="Back up now"
         isBusy={fileShare.isPending}
-        isDisabled={!summaryQuery.data || !hasRecords(summaryQuery.data)}
+        isDisabled={isEmpty}
         onPress={backup.shareBackup}
       />
     </>
