@@ -1,8 +1,4 @@
-import {
-  deleteQuarters,
-  listStoredQuarters,
-  saveQuarters,
-} from "@/modules/export/data/quarterRepository";
+import { listStoredQuarters, saveQuarters } from "@/modules/export/data/quarterRepository";
 import { listQuarters, type Quarter, splitIntoQuarters } from "@/modules/export/model/quarter";
 
 import { buildSchoolYear, createSeed } from "../../support/seeds";
@@ -87,8 +83,18 @@ describe("saveQuarters", () => {
     await expect(
       database.write((transaction) => saveQuarters(transaction, SCHOOL_YEAR, invalidDates)),
     ).rejects.toMatchObject({
-      userMessage: "Each quarter must end after the one before it, within the school year.",
+      userMessage: "Each quarter must end after the one before it.",
     });
+  });
+
+  test("stores no rows for four equal quarters", async () => {
+    const database = await createTestDatabase(seed);
+
+    await database.write((transaction) =>
+      saveQuarters(transaction, SCHOOL_YEAR, ["2026-10-23", "2027-01-14", "2027-04-08"]),
+    );
+
+    expect(await database.read(listStoredQuarters)).toEqual([]);
   });
 
   test("is atomic", async () => {
@@ -96,8 +102,4 @@ describe("saveQuarters", () => {
       saveQuarters(transaction, SCHOOL_YEAR, boundaryDates),
     );
   });
-});
-
-test("deleteQuarters is atomic", async () => {
-  await expectAtomicWrite(seed, (transaction) => deleteQuarters(transaction, SCHOOL_YEAR.id));
 });

@@ -1,7 +1,9 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { SummaryCard } from "@/components/content/SummaryCard";
 import { Text } from "@/components/content/Text";
+import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { useToday } from "@/hooks/TodayProvider";
 import { formatDateRange } from "@/lib/dateFormat";
@@ -28,10 +30,19 @@ export function ExportPreviewCard({
 
   if (preview.logCount === 0) {
     const description = options.loggedRange
-      ? "No activities match. Try other dates or students."
+      ? `No logs match ${formatDateRange(period.range)}. Try other dates or students.`
       : "Once you log an activity, you can export it here.";
     return (
-      <SummaryCard icon="document-outline" headline="Nothing to export" description={description} />
+      <SummaryCard icon="document-outline" headline="Nothing to export" description={description}>
+        {!options.loggedRange && (
+          <Button
+            label="Log activity"
+            variant="secondary"
+            isSmall
+            onPress={() => router.push("/logs/new")}
+          />
+        )}
+      </SummaryCard>
     );
   }
 

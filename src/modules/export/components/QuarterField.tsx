@@ -3,11 +3,12 @@ import { type ReactElement, useState } from "react";
 import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
 import { Field } from "@/components/forms/Field";
+import { Sheet } from "@/components/overlays/Sheet";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 
 import type { PeriodChoice } from "../model/exportPeriod";
 import { listQuarters, type Quarter } from "../model/quarter";
-import { QuarterDatesSheet } from "./QuarterDatesSheet";
+import { QuarterDatesForm } from "./QuarterDatesForm";
 
 interface QuarterFieldProps {
   schoolYear: SchoolYear;
@@ -59,12 +60,13 @@ export function QuarterField({
         )}
       </ChipGroup>
       {isSheetOpen && (
-        <QuarterDatesSheet
-          schoolYear={schoolYear}
-          quarters={quarters}
-          isEdited={storedQuarters.some(({ schoolYearId }) => schoolYearId === schoolYear.id)}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <Sheet title="Quarter dates" onClose={() => setIsSheetOpen(false)}>
+          <QuarterDatesForm
+            schoolYear={schoolYear}
+            quarters={quarters}
+            onSaved={() => setIsSheetOpen(false)}
+          />
+        </Sheet>
       )}
     </Field>
   );

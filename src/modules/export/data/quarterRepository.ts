@@ -6,7 +6,7 @@ import { ValidationError } from "@/lib/errors";
 import type { LocalDate } from "@/lib/localDate";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 
-import { type Quarter, splitIntoQuarters } from "../model/quarter";
+import { isEqualSplit, type Quarter, splitIntoQuarters } from "../model/quarter";
 
 export function listStoredQuarters(reader: Reader): Promise<Quarter[]> {
   return reader.select().from(quarters).orderBy(quarters.startDate);
@@ -22,16 +22,10 @@ export async function saveQuarters(
   if (!rows) {
     throw new ValidationError(
       `boundaryDates ${boundaryDates.join(", ")} do not split school year ${schoolYear.id} into four quarters`,
-      { userMessage: "Each quarter must end after the one before it, within the school year." },
+      { userMessage: "Each quarter must end after the one before it." },
     );
   }
-  await deleteQuarters(transaction, schoolYear.id);
-  await transaction.insert(quarters).values(rows);
-}
-
-export async function deleteQuarters(
-  transaction: Transaction,
-  schoolYearId: string,
-): Promise<void> {
-  await transaction.delete(quarters).where(eq(quarters.schoolYearId, schoolYearId));
+  await transaction.delete(quarters).where(eq(quarters.schoolYearId, schoolYear.id));
+  // Equal quarters have no rows, so they stay equal when the dates of the year change.
+  if (!isEqualSplit(schoolYear, boundaryDates)) await transaction.insert(quarters).values(rows);
 }

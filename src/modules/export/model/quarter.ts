@@ -1,10 +1,20 @@
+import { z } from "zod";
+
 import type { TableRow } from "@/database/tables";
-import { addDays, countDays, type DateRange, type LocalDate } from "@/lib/localDate";
+import {
+  addDays,
+  countDays,
+  type DateRange,
+  type LocalDate,
+  localDateSchema,
+} from "@/lib/localDate";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 
 const QUARTER_COUNT = 4;
 
 export type Quarter = TableRow<"quarters">;
+
+export const quarterDatesSchema = z.object({ boundaryDates: z.array(localDateSchema) });
 
 /**
  * Splits schoolYear after each of boundaryDates, the end dates of quarters 1 to 3, so the result
@@ -47,7 +57,11 @@ export function listQuarters(
   );
 }
 
-function listEqualBoundaryDates(range: DateRange): LocalDate[] {
+export function isEqualSplit(range: DateRange, boundaryDates: readonly LocalDate[]): boolean {
+  return listEqualBoundaryDates(range).every((date, index) => date === boundaryDates[index]);
+}
+
+export function listEqualBoundaryDates(range: DateRange): LocalDate[] {
   const dayCount = countDays(range);
   return Array.from({ length: QUARTER_COUNT - 1 }, (_, index) =>
     addDays(range.startDate, Math.round((dayCount * (index + 1)) / QUARTER_COUNT) - 1),

@@ -5,7 +5,7 @@ import type { Markup } from "./markup";
 import { formatTableMinutes, renderRow, renderTable } from "./tableMarkup";
 
 /** With more rows than this, one full-width table would push the signature to a second page. */
-const MAXIMUM_SINGLE_TABLE_ROW_COUNT = 20;
+const MAXIMUM_SINGLE_TABLE_ROW_COUNT = 18;
 
 /** Hours per type and subject: one table, or two halves to print side by side. */
 export function renderSubjectTables(
