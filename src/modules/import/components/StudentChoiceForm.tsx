@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController, useForm, useFormState } from "react-hook-form";
 
-import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
 import { ControlledTextField } from "@/components/forms/ControlledTextField";
 import { Field } from "@/components/forms/Field";
+import { SheetForm } from "@/components/forms/SheetForm";
 import { GradeField } from "@/modules/students/components/GradeField";
 import {
   type Student,
@@ -37,10 +37,15 @@ export function StudentChoiceForm({
     },
   });
   const { field, fieldState } = useController({ control, name: "gradeLevel" });
+  const { isDirty } = useFormState({ control });
   const activeStudents = existingStudents.filter(({ isArchived }) => !isArchived);
 
   return (
-    <>
+    <SheetForm
+      submitLabel="Done"
+      hasUnsavedChanges={isDirty}
+      onSubmit={() => void handleSubmit((values) => onSubmit(values))()}
+    >
       {activeStudents.length > 0 && (
         <Field label="One of your students">
           <ChipGroup>
@@ -68,7 +73,6 @@ export function StudentChoiceForm({
         errorMessage={fieldState.error?.message}
         onChange={field.onChange}
       />
-      <Button label="Done" onPress={() => void handleSubmit((values) => onSubmit(values))()} />
-    </>
+    </SheetForm>
   );
 }

@@ -9,8 +9,8 @@ import { StudentAvatar } from "@/modules/students/components/StudentAvatar";
 import { UNNAMED } from "../model/entries/entry";
 import type { ImportChoices } from "../model/importChoices";
 import type { PreviewStudent } from "../model/importPreview";
-import { MISSING_NAME_PROMPTS } from "../model/plan/findImportBlocker";
 import { ExpandableRowGroup } from "./ExpandableRowGroup";
+import { MissingNameRow } from "./MissingNameRow";
 
 interface StudentListProps {
   students: readonly PreviewStudent[];
@@ -25,16 +25,7 @@ export function StudentList({ students, choices, onEdit }: StudentListProps): Re
   function renderRow(student: PreviewStudent): ReactElement {
     const { key, name, existingStudent, totalMinutes } = student;
     if (name === UNNAMED) {
-      return (
-        <Row
-          key={key}
-          icon="help"
-          tone="warning"
-          title={MISSING_NAME_PROMPTS.student}
-          subtitle="The file doesn't say."
-          onPress={() => onEdit(key)}
-        />
-      );
+      return <MissingNameRow key={key} choiceName="student" onPress={() => onEdit(key)} />;
     }
     return (
       <Row

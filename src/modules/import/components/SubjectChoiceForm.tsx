@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController, useForm, useFormState } from "react-hook-form";
 
-import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
 import { ControlledTextField } from "@/components/forms/ControlledTextField";
 import { Field } from "@/components/forms/Field";
+import { SheetForm } from "@/components/forms/SheetForm";
 import type { Subject } from "@/modules/subjects/model/subject";
 
 import { type SubjectChoice, subjectChoiceSchema } from "../model/importChoices";
@@ -34,10 +34,15 @@ export function SubjectChoiceForm({
     },
   });
   const { field } = useController({ control, name: "typeName" });
+  const { isDirty } = useFormState({ control });
   const activeSubjects = existingSubjects.filter(({ isArchived }) => !isArchived);
 
   return (
-    <>
+    <SheetForm
+      submitLabel="Done"
+      hasUnsavedChanges={isDirty}
+      onSubmit={() => void handleSubmit((values) => onSubmit(values))()}
+    >
       {activeSubjects.length > 0 && (
         <Field label="One of your subjects">
           <ChipGroup>
@@ -73,7 +78,6 @@ export function SubjectChoiceForm({
           ))}
         </ChipGroup>
       </Field>
-      <Button label="Done" onPress={() => void handleSubmit((values) => onSubmit(values))()} />
-    </>
+    </SheetForm>
   );
 }

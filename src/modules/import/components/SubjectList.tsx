@@ -6,8 +6,8 @@ import { formatDuration } from "@/lib/duration";
 import { UNNAMED } from "../model/entries/entry";
 import type { ImportChoices } from "../model/importChoices";
 import type { PreviewSubject } from "../model/importPreview";
-import { MISSING_NAME_PROMPTS } from "../model/plan/findImportBlocker";
 import { ExpandableRowGroup } from "./ExpandableRowGroup";
+import { MissingNameRow } from "./MissingNameRow";
 
 interface SubjectListProps {
   subjects: readonly PreviewSubject[];
@@ -30,14 +30,7 @@ export function SubjectList({ subjects, choices, onEdit }: SubjectListProps): Re
       items={listedSubjects}
       renderRow={({ key, name, typeName, existingSubject, totalMinutes }) =>
         name === UNNAMED ? (
-          <Row
-            key={key}
-            icon="help"
-            tone="warning"
-            title={MISSING_NAME_PROMPTS.subject}
-            subtitle="The file doesn't say."
-            onPress={() => onEdit(key)}
-          />
+          <MissingNameRow key={key} choiceName="subject" onPress={() => onEdit(key)} />
         ) : (
           <Row
             key={key}

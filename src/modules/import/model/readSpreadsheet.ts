@@ -50,10 +50,9 @@ export function readSpreadsheet(
 
   const fileKind = detectFileKind(text);
   if (fileKind === "backup") return { errorCode: "backup" };
-  if (fileKind === "unknown") return { errorCode: "notCsv" };
   if (bytes.length > MAXIMUM_CSV_BYTES) return { errorCode: "tooLarge" };
 
   const table = parseTable(text);
-  if (!table) return { errorCode: "noTable" };
+  if (!table) return { errorCode: fileKind === "csv" ? "noTable" : "notCsv" };
   return table.rows.some(hasContent) ? { table } : { errorCode: "empty" };
 }

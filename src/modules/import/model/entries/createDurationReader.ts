@@ -14,6 +14,7 @@ import {
   decideCheckMarkMinutes,
   decideColonUnit,
   decideIsHoursColumnAdded,
+  decideIsPointColon,
   decideNumberUnit,
   isFractionalHours,
 } from "./decideDurationFormat";
@@ -49,6 +50,11 @@ export function createDurationReader(
   );
   const numberUnit = decideNumberUnit(unitlessTexts, questionnaire);
   const colonUnit = decideColonUnit(texts, questionnaire);
+  const hourIndexes = durationIndexes.filter(
+    (index) => (columnUnits[index] ?? numberUnit) === "hours",
+  );
+  const isPointColon =
+    minutesIndex < 0 && decideIsPointColon(listDistinctValues(rows, hourIndexes), questionnaire);
   const checkMarkMinutes = decideCheckMarkMinutes(texts, questionnaire);
   const isHoursColumnAdded = decideIsHoursColumnAdded(
     rows,
@@ -66,8 +72,13 @@ export function createDurationReader(
         text,
         `looks like hours among minutes. Write “${amount} h” or “${amount} min”.`,
       );
+    const unit = columnUnit ?? numberUnit;
+    const durationText =
+      isPointColon && unit === "hours" && amount !== null
+        ? `${amount.toFixed(2).replace(".", ":")} h`
+        : text;
     return (
-      parseDuration(text, { numberUnit: columnUnit ?? numberUnit, colonUnit }) ??
+      parseDuration(durationText, { numberUnit: unit, colonUnit }) ??
       buildError(text, "isn't a length of time.")
     );
   }

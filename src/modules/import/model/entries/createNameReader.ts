@@ -1,5 +1,5 @@
 import { memoize } from "@/lib/memoize";
-import { findByName, getNameKey, MAXIMUM_NAME_LENGTH, nameSchema } from "@/lib/names";
+import { getNameKey, MAXIMUM_NAME_LENGTH, nameSchema } from "@/lib/names";
 
 import { quoteCell, type RowError } from "./skippedRow";
 
@@ -17,6 +17,7 @@ export function createNameReader(
   function getSpellingKey(name: string): string {
     return isAppExport ? getNameKey(name) : getNameKey(name).replace(/[.\s]/g, "");
   }
+  const existingNames = new Map(existingRecords.map(({ name }) => [getNameKey(name), name]));
   const spellings = new Map(existingRecords.map(({ name }) => [getSpellingKey(name), name]));
 
   return memoize((text: string): string | RowError => {
@@ -29,6 +30,6 @@ export function createNameReader(
     }
     const key = getSpellingKey(text);
     if (!spellings.has(key)) spellings.set(key, text);
-    return findByName(existingRecords, text)?.name ?? spellings.get(key) ?? text;
+    return existingNames.get(getNameKey(text)) ?? spellings.get(key) ?? text;
   });
 }

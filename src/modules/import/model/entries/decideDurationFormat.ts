@@ -59,6 +59,27 @@ export function decideColonUnit(
   });
 }
 
+/** Asks when every fraction in hourTexts looks like minutes, as in 1.15, 1.30 and 0.45. */
+export function decideIsPointColon(
+  hourTexts: readonly string[],
+  { askQuestion }: Questionnaire,
+): boolean {
+  const fractionalTexts = hourTexts.filter((text) => /^\d*\.\d*[1-9]0*$/.test(text));
+  const example = fractionalTexts.find((text) => /\.(15|30|45)$/.test(text));
+  if (!example || !fractionalTexts.every((text) => /\.([1-4]0?|15|45)$/.test(text))) return false;
+
+  const [hours, minutes] = example.split(".");
+  return askQuestion("isPointColon", {
+    prompt: `How long is ${quoteCell(example)} hours?`,
+    values: [false, true],
+    defaultValue: false,
+    getLabel: (isPointColon) =>
+      formatDuration(
+        isPointColon ? Number(hours) * 60 + Number(minutes) : Math.round(Number(example) * 60),
+      ),
+  });
+}
+
 /** Returns 0 until the parent answers, because the file states no duration. */
 export function decideCheckMarkMinutes(
   texts: readonly string[],

@@ -9,6 +9,8 @@ interface FileFormat extends DurationFormat {
   isDateFilledDown: boolean;
   isNameListSplit: boolean;
   isHoursColumnAdded: boolean;
+  /** True reads "1.30" hours as 1 hour 30 minutes. */
+  isPointColon: boolean;
   /** 0 makes a check mark unusable. */
   checkMarkMinutes: number;
 }

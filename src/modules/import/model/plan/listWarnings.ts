@@ -2,6 +2,7 @@ import { groupBy } from "@/lib/collections";
 import { formatGradeLevel } from "@/lib/gradeLevel";
 import { getNameKey } from "@/lib/names";
 
+import { isWeekdayName } from "../cells/dateCell";
 import { UNNAMED } from "../entries/entry";
 import { quoteCell } from "../entries/skippedRow";
 import type { ImportPlan } from "./buildImportPlan";
@@ -9,15 +10,25 @@ import { listGradesIn } from "./gradePeriods";
 
 /** Ambiguities that no answer in the preview resolves. */
 export function listWarnings(headers: readonly string[], plan: ImportPlan): string[] {
-  const hasTablesWithoutStudent = plan.file.hasRepeatedHeader && plan.studentsByKey.has(UNNAMED);
   return [
-    ...(hasTablesWithoutStudent
-      ? [
-          "This file has several tables, and all of them will go to one student. If they are for different students, save each as its own file.",
-        ]
-      : []),
+    ...listStackedTableWarnings(plan),
     ...listRepeatedColumnWarnings(headers, plan),
+    ...listWeekdayColumnWarnings(headers),
     ...listMixedGradeWarnings(plan),
+  ];
+}
+
+function listStackedTableWarnings({ file, studentsByKey }: ImportPlan): string[] {
+  if (!file.hasRepeatedHeader || !studentsByKey.has(UNNAMED)) return [];
+  return [
+    "This file has several tables, and all of them will go to one student. If they are for different students, save each as its own file.",
+  ];
+}
+
+function listWeekdayColumnWarnings(headers: readonly string[]): string[] {
+  if (headers.filter(isWeekdayName).length < 2) return [];
+  return [
+    "This file has a column per weekday, but all of a row's time goes on that row's date. To count school days correctly, give each day its own row.",
   ];
 }
 

@@ -8,6 +8,7 @@ import { canNameSubject, type FieldRole, HEADER_KEYS, parseHeader } from "./head
 import { listDistinctValues, type Table } from "./table";
 
 const SAMPLE_ROW_COUNT = 200;
+const TRACKER_KEYS = ["client", "customer", "billable", "email", "user"];
 
 /** One role per column, from its header and, where the header does not decide, its values. */
 export function detectColumnRoles(
@@ -29,7 +30,8 @@ export function detectColumnRoles(
   );
   // Beside several subject columns, "Hours" is their total. Beside one, that one is a count.
   const namedColumnCount = wideRoles.filter((role, index) => role !== roles[index]).length;
-  if (namedColumnCount < (hasTimeColumn(roles) ? 2 : 1)) return roles;
+  const hasTotalColumn = table.headers.some((header) => parseHeader(header).key === "total");
+  if (namedColumnCount < (hasTimeColumn(roles) && !hasTotalColumn ? 2 : 1)) return roles;
   return wideRoles.map((role) =>
     ["minutes", "hours", "duration"].includes(role) ? "ignored" : role,
   );
@@ -38,6 +40,7 @@ export function detectColumnRoles(
 function matchHeaders(table: Table): ColumnRole[] {
   const keys = table.headers.map(getMatchKey);
   const roles = keys.map((): ColumnRole => "ignored");
+  const isTrackerExport = TRACKER_KEYS.some((key) => keys.includes(key));
 
   function canAssignRole(role: FieldRole, columnIndex: number): boolean {
     if (roles[columnIndex] !== "ignored") return false;
@@ -46,8 +49,14 @@ function matchHeaders(table: Table): ColumnRole[] {
     if (role === "date") return key === "date" || hasDates(table, columnIndex);
     if (role === "grade")
       return isMajority(table, columnIndex, (text) => parseGradeLevel(text) !== null);
+    // The person named in a time tracker's export is the parent.
+    if (role === "student") return !isTrackerExport || (key !== "name" && key !== "first name");
     // Beside Minutes or Hours, "Time" is a time of day and "Total" a running total.
-    return (key !== "time" && key !== "total") || !hasTimeColumn(roles);
+    if (role === "duration") return !hasTimeColumn(roles);
+    return (
+      !canNameSubject(parseHeader(table.headers[columnIndex] ?? "")) ||
+      !isMajority(table, columnIndex, isDurationText)
+    );
   }
 
   for (const role of Object.keys(HEADER_KEYS) as FieldRole[]) {

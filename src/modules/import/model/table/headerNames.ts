@@ -1,3 +1,4 @@
+import { isWeekdayName } from "../cells/dateCell";
 import type { DurationUnit } from "../cells/durationCell";
 import { normalizeValue } from "../cells/normalizeValue";
 
@@ -23,7 +24,7 @@ export const HEADER_KEYS = {
     "end time, end, ended, time ended, time out, stop, stop time, finish, finish time, to",
   ),
   note: splitKeys(`note, description, comment, detail, remark, memo, what we did, activity,
-    activities, activity description, assignment, lesson, topic, task`),
+    activity description, assignment, lesson, topic, task`),
   source: splitKeys("source"),
 };
 
@@ -32,14 +33,14 @@ export type FieldRole = keyof typeof HEADER_KEYS;
 export interface ParsedHeader {
   /** The header without its unit: "Math" for "Math (min)". */
   name: string;
-  /** name in lower case, without punctuation, a parenthesis or a plural "s". */
+  /** name in lower case, without punctuation, a parenthesis or a plural ending. */
   key: string;
   unit: DurationUnit | null;
 }
 
 const KNOWN_KEYS = new Set(Object.values(HEADER_KEYS).flat());
 const UNIT_SUFFIX_PATTERN =
-  /(?:[\s_,:-]+(?:in[ _])?(hours?|hrs?|minutes?|mins?|seconds|secs?)\.?|\s*[([](?:in |decimal )?(h|m|hours?|hrs?|minutes?|mins?|seconds|secs?)\.?[)\]])$/i;
+  /(?:[\s_,:-]+(?:in[ _])?(hours?|hrs?|minutes?|mins?|seconds|secs?)\.?|\s*[([](?:in |decimal )?(decimal|h|m|hours?|hrs?|minutes?|mins?|seconds|secs?)\.?[)\]])$/i;
 
 /** Columns of numbers or check marks that are not time spent on a subject. */
 const NON_SUBJECT_PATTERN =
@@ -53,7 +54,8 @@ export function parseHeader(text: string): ParsedHeader {
     .replace(/(.)\(.*\)|['’]/g, "$1")
     .replace(/[\s_#*?:./()-]+/g, " ")
     .trim()
-    .replace(/s$/, "");
+    .replace(/ies$/, "y")
+    .replace(/([^s])s$/, "$1");
   return { name, key, unit: parseUnit(unitMatch?.[1] ?? unitMatch?.[2]) };
 }
 
@@ -67,13 +69,15 @@ export function isDateHeader(text: string): boolean {
   return HEADER_KEYS.date.includes(key) || HEADER_KEYS.startTime.includes(key);
 }
 
-export function canNameSubject({ key }: ParsedHeader): boolean {
-  return !KNOWN_KEYS.has(key) && !NON_SUBJECT_PATTERN.test(key);
+/** "Projects" and "Activities" are known headers that can also name a subject. */
+export function canNameSubject({ name, key }: ParsedHeader): boolean {
+  if (NON_SUBJECT_PATTERN.test(key) || isWeekdayName(name)) return false;
+  return !KNOWN_KEYS.has(key) || /^(projects?|activities)$/i.test(name);
 }
 
 function parseUnit(unitName: string | undefined): DurationUnit | null {
   if (unitName === undefined) return null;
-  if (/^h/i.test(unitName)) return "hours";
+  if (/^(h|decimal)/i.test(unitName)) return "hours";
   return /^m/i.test(unitName) ? "minutes" : "seconds";
 }
 

@@ -9,7 +9,9 @@ import type { CsvRow } from "./table";
 export function parseRows(text: string, delimiter: string): CsvRow[] {
   const rows: CsvRow[] = [];
   // Equal cells share one string, which keeps a large file small in memory.
-  const cleanCell = memoize((cell: string) => unescapeFormula(cell.trim()).trim());
+  const cleanCell = memoize((cell: string) =>
+    unescapeFormula(cell.replaceAll("\0", "").trim()).trim(),
+  );
   // LF also ends a CRLF row, whose CR is trimmed, so one file can mix the two.
   const newline = /\r\n?|\n/.exec(text)?.[0] === "\r" ? "\r" : "\n";
 
