@@ -32,7 +32,7 @@ function listBarNames() {
 test("sums every student with All selected", async () => {
   await renderApp({ seed: createTwoStudentSeed() });
 
-  expect(getButton("Thursday, January 7: 75 minutes")).toHaveTextContent("75Thu");
+  expect(getButton("Thursday, January 7: 75 minutes")).toHaveTextContent("75");
   expect(screen.getByText("This week · 1 h 15 min")).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
@@ -15,7 +15,7 @@ import { formatLongDate } from "@/lib/dateFormat";
 import { formatCount, formatNumber } from "@/lib/numberFormat";
 import { getWeekday, WEEKDAY_NAMES } from "@/lib/weekday";
 import { useTheme } from "@/theme/ThemeProvider";
-import { spacing, springConfig } from "@/theme/tokens";
+import { springConfig } from "@/theme/tokens";
 
 import type { DateTotal } from "../model/week";
 
@@ -60,35 +60,37 @@ export function WeekChartBar({
   }));
 
   return (
-    <Touchable
-      role="button"
-      label={`${formatLongDate(date, today)}: ${formatCount(totalMinutes, "minute")}`}
-      onPress={onPress}
-      style={styles.column}
-    >
-      <Animated.View style={valuePosition}>
-        <Text variant="caption" color={textColor} isCompact numberOfLines={1}>
-          {/* The no-break space keeps the chart's height constant in a week without logs. */}
-          {totalMinutes > 0 ? formatNumber(totalMinutes) : "\u00A0"}
-        </Text>
-      </Animated.View>
-      <Svg width={BAR_WIDTH} height={MAXIMUM_BAR_HEIGHT}>
-        <AnimatedRect
-          width={BAR_WIDTH}
-          rx={Math.min(BAR_RADIUS, targetHeight / 2)}
-          fill={totalMinutes > 0 ? barColor : colors.track}
-          animatedProps={rectProps}
-        />
-      </Svg>
-      <Text variant="caption" color={textColor} isCompact style={styles.weekday}>
+    <View style={styles.column}>
+      <Touchable
+        role="button"
+        label={`${formatLongDate(date, today)}: ${formatCount(totalMinutes, "minute")}`}
+        onPress={onPress}
+        style={styles.target}
+      >
+        <Animated.View style={valuePosition}>
+          <Text variant="caption" color={textColor} isCompact numberOfLines={1}>
+            {/* The no-break space keeps the chart's height constant in a week without logs. */}
+            {totalMinutes > 0 ? formatNumber(totalMinutes) : "\u00A0"}
+          </Text>
+        </Animated.View>
+        <Svg width={BAR_WIDTH} height={MAXIMUM_BAR_HEIGHT}>
+          <AnimatedRect
+            width={BAR_WIDTH}
+            rx={Math.min(BAR_RADIUS, targetHeight / 2)}
+            fill={totalMinutes > 0 ? barColor : colors.track}
+            animatedProps={rectProps}
+          />
+        </Svg>
+      </Touchable>
+      <Text aria-hidden variant="caption" color={textColor} isCompact isCentered>
         {WEEKDAY_NAMES[getWeekday(date)].slice(0, 3)}
       </Text>
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1, gap: 6 },
   // Seven 44-point columns overflow the card on a screen narrower than 360.
-  column: { flex: 1, minWidth: 0, alignItems: "center", gap: 2 },
-  weekday: { marginTop: spacing.xs },
+  target: { minWidth: 0, alignItems: "center", gap: 2 },
 });

@@ -9,6 +9,7 @@ import { type DailyTotal, getSchoolDayThreshold, type SubjectTotal } from "../mo
 
 const totalMinutes = sum(activityLogs.durationMinutes).mapWith(Number);
 
+/** Groups by subjectId first, because SQLite sorts faster when the first key has fewer ties. */
 export function listSubjectTotals(
   reader: Reader,
   studentIds: readonly string[],
@@ -27,7 +28,7 @@ export function listSubjectTotals(
     .from(activityLogs)
     .innerJoin(subjects, eq(activityLogs.subjectId, subjects.id))
     .where(matchLogs(studentIds, range))
-    .groupBy(activityLogs.studentId, activityLogs.subjectId);
+    .groupBy(activityLogs.subjectId, activityLogs.studentId);
 }
 
 /** One row for each student and date that has a log, in date order within a student. */

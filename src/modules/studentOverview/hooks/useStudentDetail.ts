@@ -8,7 +8,9 @@ import type { StudentDetail } from "../model/studentDetail";
 
 export function useStudentDetail(studentId: string): UseQueryResult<StudentDetail | null> {
   const today = useToday();
-  return useDatabaseQuery(["studentDetail", studentId, today], (reader) =>
-    loadStudentDetail(reader, studentId, today),
+  return useDatabaseQuery(
+    ["studentDetail", studentId, today],
+    (reader) => loadStudentDetail(reader, studentId, today),
+    { isPreviousDataKept: true },
   );
 }
