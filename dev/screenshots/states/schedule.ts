@@ -5,6 +5,18 @@ import type { ScreenState } from "../screenState";
 
 const FAMILY_SCHEDULE = { route: "/students/ada/schedule", scenario: "sampleFamily" } as const;
 const STRESS_SCHEDULE = { route: "/students/long/schedule", scenario: "stressTest" } as const;
+const FAMILY_READING = { route: "/subjects/reading", scenario: "sampleFamily" } as const;
+
+async function openScheduleFromTabs(page: Page, studentName: string): Promise<void> {
+  await page.getByRole("tab", { name: "Students" }).click();
+  await getButton(page, new RegExp(`^${studentName}, `)).click();
+  await getButton(page, /^Weekly Schedule/).click();
+}
+
+async function archiveSubjectAndOpenSchedule(page: Page): Promise<void> {
+  await getButton(page, /^Archive subject/).click();
+  await openScheduleFromTabs(page, "Ada");
+}
 
 async function selectCopyTargets(page: Page): Promise<void> {
   await openSheet(getButton(page, "Monday, Copy day to…"));
@@ -17,6 +29,26 @@ export const screenStates: ScreenState[] = [
   { name: "schedule-week-stress", ...STRESS_SCHEDULE },
   { name: "schedule-empty", ...FAMILY_SCHEDULE, scenario: "singleStudent" },
   { name: "schedule-linked-day", ...FAMILY_SCHEDULE, route: "/students/ada/schedule?weekday=3" },
+  {
+    name: "schedule-empty-with-sibling",
+    route: "/students/new",
+    scenario: "sampleFamily",
+    async prepare(page) {
+      await page.getByLabel("Name").fill("Dora");
+      await page.getByRole("radio", { name: "Grade 2" }).click();
+      await getButton(page, "Save").click();
+      await openScheduleFromTabs(page, "Dora");
+    },
+  },
+  { name: "schedule-archived-subject", ...FAMILY_READING, prepare: archiveSubjectAndOpenSchedule },
+  {
+    name: "schedule-archived-subject-sheet",
+    ...FAMILY_READING,
+    async prepare(page) {
+      await archiveSubjectAndOpenSchedule(page);
+      await openSheet(getButton(page, /^Monday: Reading/));
+    },
+  },
   { name: "schedule-loading", ...FAMILY_SCHEDULE, faults: ["databaseDelay"] },
   { name: "schedule-not-found", route: "/students/missing/schedule" },
   {

@@ -60,7 +60,6 @@ export function CopyDaySheet({
           <Chip
             role="checkbox"
             label="Weekdays"
-            icon="checkmark-done"
             isSelected={isShortcutSelected}
             onPress={toggleShortcut}
           />
@@ -85,6 +84,7 @@ export function CopyDaySheet({
       </Sheet>
       {isDialogOpen && (
         <CopyModeDialog
+          sourceName={WEEKDAY_NAMES[sourceWeekday]}
           targetName={targetName}
           copyState={copying}
           onSelect={(mode) =>

@@ -7,7 +7,9 @@ import { getSaveErrorMessage } from "@/lib/errors";
 import type { CopyMode } from "../model/scheduleCopy";
 
 interface CopyModeDialogProps {
-  /** Completes "what's already on …", such as "Friday" or "Ben's schedule". */
+  /** The name of a weekday or a student. */
+  sourceName: string;
+  /** Completes "anything already on …", such as "Friday" or "Ben's schedule". */
   targetName: string;
   copyState: AsyncActionState;
   onSelect: (mode: CopyMode) => void;
@@ -15,6 +17,7 @@ interface CopyModeDialogProps {
 }
 
 export function CopyModeDialog({
+  sourceName,
   targetName,
   copyState: { status, error },
   onSelect,
@@ -25,7 +28,7 @@ export function CopyModeDialog({
   return (
     <Dialog
       title="Replace or append?"
-      message={`Replace removes anything already on ${targetName}. Append keeps it and adds the copy below.`}
+      message={`Replace removes anything already on ${targetName}. Append keeps it and adds ${sourceName}'s subjects below.`}
       actions={[
         { label: "Replace", isDisabled, onPress: () => onSelect("replace") },
         { label: "Append", variant: "secondary", isDisabled, onPress: () => onSelect("append") },

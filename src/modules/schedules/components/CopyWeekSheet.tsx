@@ -10,6 +10,7 @@ import { formatDuration } from "@/lib/duration";
 import { getSaveErrorMessage } from "@/lib/errors";
 import { formatCount } from "@/lib/numberFormat";
 import { StudentAvatar } from "@/modules/students/components/StudentAvatar";
+import type { Student } from "@/modules/students/model/student";
 
 import { copyScheduleWeek } from "../data/scheduleRepository";
 import { isScheduleEmpty, type WeeklySchedule } from "../model/weeklySchedule";
@@ -22,7 +23,7 @@ interface CopyWeekSheetProps {
 
 export function CopyWeekSheet({ schedule, onClose }: CopyWeekSheetProps): ReactElement {
   const targetStudentId = schedule.student.id;
-  const [sourceStudentId, setSourceStudentId] = useState<string | null>(null);
+  const [sourceStudent, setSourceStudent] = useState<Student | null>(null);
   const copying = useDatabaseWrite(copyScheduleWeek, {
     onSuccess() {
       onClose();
@@ -31,23 +32,23 @@ export function CopyWeekSheet({ schedule, onClose }: CopyWeekSheetProps): ReactE
   });
 
   /** Skips the dialog for an empty schedule, where both modes have the same result. */
-  function selectSource(studentId: string): void {
+  function selectSource(student: Student): void {
     if (isScheduleEmpty(schedule)) {
-      copying.run({ sourceStudentId: studentId, targetStudentId, mode: "replace" });
+      copying.run({ sourceStudentId: student.id, targetStudentId, mode: "replace" });
     } else {
-      setSourceStudentId(studentId);
+      setSourceStudent(student);
     }
   }
 
   function closeDialog(): void {
-    setSourceStudentId(null);
+    setSourceStudent(null);
     copying.reset();
   }
 
   return (
     <>
       <Sheet title="Copy week from…" onClose={onClose}>
-        {copying.status === "error" && sourceStudentId === null && (
+        {copying.status === "error" && !sourceStudent && (
           <Notice tone="danger" message={getSaveErrorMessage(copying.error)} />
         )}
         <RowGroup>
@@ -57,16 +58,19 @@ export function CopyWeekSheet({ schedule, onClose }: CopyWeekSheetProps): ReactE
               title={student.name}
               subtitle={`${formatCount(dayCount, "day")} · ${formatDuration(totalMinutes)} a week`}
               leading={<StudentAvatar student={student} />}
-              onPress={() => selectSource(student.id)}
+              onPress={() => selectSource(student)}
             />
           ))}
         </RowGroup>
       </Sheet>
-      {sourceStudentId !== null && (
+      {sourceStudent && (
         <CopyModeDialog
+          sourceName={sourceStudent.name}
           targetName={`${schedule.student.name}'s schedule`}
           copyState={copying}
-          onSelect={(mode) => copying.run({ sourceStudentId, targetStudentId, mode })}
+          onSelect={(mode) =>
+            copying.run({ sourceStudentId: sourceStudent.id, targetStudentId, mode })
+          }
           onCancel={closeDialog}
         />
       )}

@@ -81,7 +81,7 @@ export function EntryRow({
             </Text>
           ) : null}
         </View>
-        <Text variant="bodyMedium" style={[styles.duration, textStyle]}>
+        <Text variant="bodyMedium" style={textStyle}>
           {durationText}
         </Text>
       </Touchable>
@@ -116,12 +116,14 @@ const useStyles = makeStyles(({ shadows }) => ({
     flex: 1,
     minHeight: sizes.input,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    alignContent: "center",
+    columnGap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingLeft: 14,
   },
-  text: { flex: 1 },
-  duration: { maxWidth: "40%", textAlign: "right" },
+  // With large text, the duration wraps beneath the name instead of narrowing it.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
   handle: { width: DRAG_HANDLE_WIDTH, alignItems: "center", justifyContent: "center" },
 }));

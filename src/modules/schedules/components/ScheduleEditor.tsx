@@ -57,7 +57,7 @@ export function ScheduleEditor({ schedule, initialWeekday }: ScheduleEditorProps
       ]}
     >
       {isEmpty && (
-        <Notice icon="calendar" message="Add the usual subjects, then log a whole day at once." />
+        <Notice icon="calendar" message="Plan the week, then log each day in two taps." />
       )}
       {isEmpty && copyWeekRow}
       {schedule.days.map((day) => {

@@ -1,5 +1,6 @@
 import type { Reader } from "@/database/database";
 import { indexById, sumBy } from "@/lib/collections";
+import { getRequiredValue } from "@/lib/getRequiredValue";
 import { listWeekdays, type Weekday } from "@/lib/weekday";
 import { listStudents } from "@/modules/students/data/studentRepository";
 import type { Student } from "@/modules/students/model/student";
@@ -20,10 +21,10 @@ export async function loadWeeklySchedule(
 
   const subjects = await listSubjects(reader);
   const subjectsById = indexById(subjects);
-  const entries = (await listStudentScheduleItems(reader, studentId)).flatMap((item) => {
-    const subject = subjectsById.get(item.subjectId);
-    return subject ? [{ ...item, subject }] : [];
-  });
+  const entries = (await listStudentScheduleItems(reader, studentId)).map((item) => ({
+    ...item,
+    subject: getRequiredValue(subjectsById, item.subjectId),
+  }));
   const days = listWeekdays(weekStart).map((weekday) => ({
     weekday,
     entries: entries.filter((entry) => entry.weekday === weekday),

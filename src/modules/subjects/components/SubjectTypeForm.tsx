@@ -34,7 +34,6 @@ export function SubjectTypeForm({
         placeholder="Such as Life Skills"
         hint="A type groups subjects and can have its own yearly goal."
         autoCapitalize="words"
-        autoFocus={!subjectType}
         enterKeyHint="done"
         onSubmitEditing={status.onSubmit}
       />
