@@ -21,7 +21,11 @@ export function InitialTile({
   const accent = useTheme().getAccent(accentColor);
 
   return (
-    <View aria-hidden style={[styles.tile, styles[shape], { backgroundColor: accent.background }]}>
+    <View
+      aria-hidden
+      testID="initialTile"
+      style={[styles.tile, styles[shape], { backgroundColor: accent.background }]}
+    >
       <Text variant="bodyBold" isCompact style={{ color: accent.foreground }}>
         {getInitial(name)}
       </Text>
