@@ -5,6 +5,7 @@ import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
 import { showToast } from "@/components/feedback/toast";
 import { Sheet } from "@/components/overlays/Sheet";
+import { SheetFooter } from "@/components/overlays/SheetBody";
 import { ChoiceRow } from "@/components/rows/ChoiceRow";
 import { RowGroup } from "@/components/rows/RowGroup";
 import { useDatabaseWrite } from "@/database/useDatabaseWrite";
@@ -76,11 +77,13 @@ export function CopyDaySheet({
             />
           ))}
         </RowGroup>
-        <Button
-          label="Copy"
-          isDisabled={targetWeekdays.length === 0}
-          onPress={() => setIsDialogOpen(true)}
-        />
+        <SheetFooter>
+          <Button
+            label="Copy"
+            isDisabled={targetWeekdays.length === 0}
+            onPress={() => setIsDialogOpen(true)}
+          />
+        </SheetFooter>
       </Sheet>
       {isDialogOpen && (
         <CopyModeDialog

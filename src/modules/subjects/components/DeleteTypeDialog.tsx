@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 
+import { showToast } from "@/components/feedback/toast";
+import { DeleteDialog } from "@/components/overlays/DeleteDialog";
 import { Dialog } from "@/components/overlays/Dialog";
 
 import { deleteSubjectType } from "../data/subjectTypeRepository";
 import type { SubjectGroup } from "../model/subjectCatalog";
 import { canDeleteType, describeTypeDeletion } from "../model/usage";
-import { DeleteDialog } from "./DeleteDialog";
 
 interface DeleteTypeDialogProps {
   group: SubjectGroup;
@@ -33,10 +34,13 @@ export function DeleteTypeDialog({
   }
   return (
     <DeleteDialog
-      name={subjectType.name}
+      title={`Delete ${subjectType.name}?`}
       message={message}
       deleteRecord={(transaction) => deleteSubjectType(transaction, subjectType.id)}
-      onDeleted={onDeleted}
+      onDeleted={() => {
+        onDeleted();
+        showToast(`${subjectType.name} deleted`);
+      }}
       onCancel={onCancel}
     />
   );

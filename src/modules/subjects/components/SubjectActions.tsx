@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from "react";
 
 import { ErrorText } from "@/components/feedback/ErrorText";
+import { showToast } from "@/components/feedback/toast";
+import { DeleteDialog } from "@/components/overlays/DeleteDialog";
 import { Dialog } from "@/components/overlays/Dialog";
 import { Row } from "@/components/rows/Row";
 import { RowGroup } from "@/components/rows/RowGroup";
@@ -10,7 +12,6 @@ import { getSaveErrorMessage } from "@/lib/errors";
 import { deleteSubject, setSubjectArchived } from "../data/subjectRepository";
 import type { SubjectDetail } from "../model/subjectCatalog";
 import { canDeleteSubject, describeSubjectDeletion } from "../model/usage";
-import { DeleteDialog } from "./DeleteDialog";
 
 interface SubjectActionsProps {
   detail: SubjectDetail;
@@ -66,10 +67,13 @@ export function SubjectActions({
       {archiving.status === "error" && <ErrorText message={getSaveErrorMessage(archiving.error)} />}
       {isDialogOpen && canDeleteSubject(usage) && (
         <DeleteDialog
-          name={subject.name}
+          title={`Delete ${subject.name}?`}
           message={describeSubjectDeletion(usage)}
           deleteRecord={(transaction) => deleteSubject(transaction, subject.id)}
-          onDeleted={onDeleted}
+          onDeleted={() => {
+            onDeleted();
+            showToast(`${subject.name} deleted`);
+          }}
           onCancel={() => setIsDialogOpen(false)}
         />
       )}
