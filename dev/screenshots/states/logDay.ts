@@ -31,14 +31,6 @@ export const screenStates: ScreenState[] = [
   { name: "log-day-note-sheet", ...ADA, prepare: enterNote },
   { name: "log-day-duration-sheet-error", ...ADA, prepare: enterInvalidDuration },
   {
-    name: "log-day-row-error",
-    ...ADA,
-    async prepare(page) {
-      await enterInvalidDuration(page);
-      await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
-    },
-  },
-  {
     name: "log-day-save-error",
     ...ADA,
     faults: ["databaseWrite"],

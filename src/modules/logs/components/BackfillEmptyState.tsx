@@ -14,7 +14,7 @@ import { NoStudentsState } from "./NoStudentsState";
 const PERIOD_PHRASES: Record<BackfillPeriod, string> = {
   recent: `in the last ${RECENT_DAY_COUNT} days`,
   sinceFirstLog: "since the first log",
-  schoolYear: "so far",
+  schoolYear: "in this school year",
 };
 
 interface BackfillEmptyStateProps {
@@ -74,7 +74,7 @@ export function BackfillEmptyState({
     <EmptyState
       icon="checkmark-done"
       title="All caught up"
-      message={`${schoolYear.name} has no unlogged days ${PERIOD_PHRASES[filter.period]}.`}
+      message={`No unlogged days ${PERIOD_PHRASES[filter.period]}.`}
     />
   );
 }

@@ -28,7 +28,7 @@ export function BackfillFooter({
 
   return (
     <>
-      {errorMessage && !isEmpty ? <Notice tone="danger" message={errorMessage} /> : null}
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       <View style={styles.buttons}>
         <Button
           label={selectedDays.length === 1 ? "Mark as day off" : "Mark as days off"}

@@ -82,7 +82,7 @@ function SelectAllRow({ days, selectedDates, onChangeSelection }: SelectAllRowPr
   return (
     <>
       <Text variant="secondary" style={styles.instructions}>
-        Log days from the weekly schedule, or mark them off.
+        Log from the schedule, or mark as days off.
       </Text>
       <CardSegment isFirst isLast={false}>
         <ChoiceRow

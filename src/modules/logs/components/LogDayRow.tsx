@@ -5,16 +5,16 @@ import { ColorDot } from "@/components/content/ColorDot";
 import { Text } from "@/components/content/Text";
 import { IconButton } from "@/components/controls/IconButton";
 import { Touchable } from "@/components/controls/Touchable";
-import { ErrorText } from "@/components/feedback/ErrorText";
+import { Sheet } from "@/components/overlays/Sheet";
 import { CheckMark } from "@/components/rows/CheckMark";
 import { buildRowLabel } from "@/components/rows/RowContent";
 import { formatDuration } from "@/lib/duration";
 import { makeStyles } from "@/theme/makeStyles";
 import { iconSizes, radii, sizes, spacing } from "@/theme/tokens";
 
-import { buildEntryHint, formatEntryName, type LogDayEntry } from "../model/logDay";
-import { type EntryEdit, getEntryErrorMessage } from "../model/logDayEdits";
-import { type EntrySheetMode, LogDayEntrySheet } from "./LogDayEntrySheet";
+import { buildEntryHint, type LogDayEntry } from "../model/logDay";
+import type { EntryEdit } from "../model/logDayEdits";
+import { type EntryFormMode, LogDayEntryForm } from "./LogDayEntryForm";
 
 interface LogDayRowProps {
   entry: LogDayEntry;
@@ -23,14 +23,13 @@ interface LogDayRowProps {
 
 export function LogDayRow({ entry, onEdit }: LogDayRowProps): ReactElement {
   const styles = useStyles();
-  const [sheetMode, setSheetMode] = useState<EntrySheetMode | null>(null);
+  const [sheetMode, setSheetMode] = useState<EntryFormMode | null>(null);
   const { itemId, subject, isChecked, note } = entry;
-  const entryName = formatEntryName(entry);
+  const entryName = `${subject.displayName} for ${entry.student.name}`;
   const hint = buildEntryHint(entry);
   const durationText = formatDuration(entry.durationMinutes);
-  const errorMessage = getEntryErrorMessage(entry);
 
-  function closeSheet(edit: EntryEdit): void {
+  function submitEdit(edit: EntryEdit): void {
     setSheetMode(null);
     onEdit([itemId], edit);
   }
@@ -74,17 +73,16 @@ export function LogDayRow({ entry, onEdit }: LogDayRowProps): ReactElement {
           </Text>
         </Touchable>
       </View>
-      {note || errorMessage ? (
-        <View style={styles.details}>
-          {note ? (
-            <Text variant="secondary" numberOfLines={2}>
-              {note}
-            </Text>
-          ) : null}
-          {errorMessage ? <ErrorText message={errorMessage} /> : null}
-        </View>
-      ) : null}
-      {sheetMode && <LogDayEntrySheet entry={entry} mode={sheetMode} onClose={closeSheet} />}
+      {note !== null && (
+        <Text variant="secondary" numberOfLines={2} style={styles.note}>
+          {note}
+        </Text>
+      )}
+      {sheetMode && (
+        <Sheet title={entryName} onClose={() => setSheetMode(null)}>
+          <LogDayEntryForm entry={entry} mode={sheetMode} onSubmit={submitEdit} />
+        </Sheet>
+      )}
     </View>
   );
 }
@@ -116,9 +114,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radii.control,
     borderColor: colors.border,
   },
-  details: {
+  note: {
     width: "100%",
-    gap: spacing.xs,
     paddingLeft: iconSizes.large + spacing.md,
     paddingBottom: spacing.xs,
   },

@@ -12,7 +12,6 @@ import {
   buildEntryLogInput,
   type EntryEdit,
   type EntryEdits,
-  getFirstErrorMessage,
   isEntryChanged,
 } from "../model/logDayEdits";
 import { useUndoToast } from "./useUndoToast";
@@ -53,10 +52,7 @@ export function useLogDayForm(logDay: LogDay): LogDayFormState {
   }
 
   function saveEntries(): void {
-    const validationMessage = getFirstErrorMessage(entries);
-    setErrorMessage(validationMessage);
-    if (validationMessage) return;
-
+    setErrorMessage(undefined);
     const checkedEntries = entries.filter(({ isChecked }) => isChecked);
     write.run(checkedEntries.map((entry) => buildEntryLogInput(entry, logDay.date)));
   }

@@ -24,7 +24,7 @@ export interface LogDayEntry {
   manualMinutes: number;
   isChecked: boolean;
   durationMinutes: number;
-  note: string;
+  note: string | null;
   isAway: boolean;
 }
 
@@ -76,7 +76,7 @@ export function buildStudentDays({
         manualMinutes: sumManualMinutes(item, logs),
         isChecked: !isAlreadyLogged && !isSkipped,
         durationMinutes: item.durationMinutes,
-        note: "",
+        note: null,
         isAway: item.isAway,
       };
     });
@@ -89,10 +89,6 @@ function sumManualMinutes(item: ScheduleItem, logs: readonly DayLog[]): number {
     (log) => log.source === "manual" && hasSameStudentAndSubject(item, log),
   );
   return sumBy(manualLogs, (log) => log.durationMinutes);
-}
-
-export function formatEntryName({ subject, student }: LogDayEntry): string {
-  return `${subject.displayName} for ${student.name}`;
 }
 
 /** Example: "30 min logged separately · Away". Empty when there is nothing to point out. */

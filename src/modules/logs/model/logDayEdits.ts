@@ -4,8 +4,8 @@ import { sumBy } from "@/lib/collections";
 import { durationSchema } from "@/lib/duration";
 import type { LocalDate } from "@/lib/localDate";
 
-import { type LogInput, normalizeNote, noteSchema } from "./activityLog";
-import { formatEntryName, type LogDayEntry, type StudentDay } from "./logDay";
+import { type LogInput, noteSchema } from "./activityLog";
+import type { LogDayEntry, StudentDay } from "./logDay";
 
 const EDITABLE_KEYS = ["isChecked", "durationMinutes", "note", "isAway"] as const;
 
@@ -45,17 +45,6 @@ export function isEntryChanged(entry: LogDayEntry, edits: EntryEdits): boolean {
   return EDITABLE_KEYS.some((key) => editedEntry[key] !== entry[key]);
 }
 
-/** An unchecked entry is not saved, so it has no error. */
-export function getEntryErrorMessage(entry: LogDayEntry): string | undefined {
-  return entry.isChecked ? entryValuesSchema.safeParse(entry).error?.issues[0]?.message : undefined;
-}
-
-/** Names the entry, whose row may be off screen. */
-export function getFirstErrorMessage(entries: readonly LogDayEntry[]): string | undefined {
-  const invalidEntry = entries.find(getEntryErrorMessage);
-  return invalidEntry && `${formatEntryName(invalidEntry)}: ${getEntryErrorMessage(invalidEntry)}`;
-}
-
 export function sumCheckedMinutes(entries: readonly LogDayEntry[]): number {
   return sumBy(entries, ({ isChecked, durationMinutes }) => (isChecked ? durationMinutes : 0));
 }
@@ -66,7 +55,7 @@ export function buildEntryLogInput(entry: LogDayEntry, date: LocalDate): LogInpu
     subjectId: entry.subject.id,
     date,
     durationMinutes: entry.durationMinutes,
-    note: normalizeNote(entry.note),
+    note: entry.note,
     source: "schedule",
     isAway: entry.isAway,
   };
