@@ -3,8 +3,7 @@ import dayjs from "dayjs";
 import { formatDateRange } from "@/lib/dateFormat";
 import { formatDuration } from "@/lib/duration";
 import { formatNumber } from "@/lib/numberFormat";
-import { getScopeKey } from "@/modules/goals/model/goal";
-import { listScopes } from "@/modules/progress/model/studentProgress";
+import { getScopeKey, listScopes } from "@/modules/goals/model/goal";
 import { sumTypeMinutes } from "@/modules/progress/model/totals";
 
 import type { RangeTotals, ReportContext, StudentReport } from "../report";
