@@ -5,8 +5,10 @@ import { App } from "@/App";
 
 import { createPreviewServices } from "./services/createPreviewServices";
 import { polyfillTextInputState } from "./services/polyfillTextInputState";
+import { preserveCoveredScreenLayout } from "./services/preserveCoveredScreenLayout";
 
 polyfillTextInputState();
+preserveCoveredScreenLayout();
 const services = createPreviewServices(new URLSearchParams(window.location.search));
 
 function PreviewApp(): ReactElement {
