@@ -47,6 +47,20 @@ test("History loads older pages on scroll and returns to the top for a new filte
   await expect(page.getByRole("heading", { name: "Yesterday" })).toBeInViewport();
 });
 
+test("History keeps its scroll offset after a log is opened and closed", async ({ page }) => {
+  await scrollToThirdPage(page);
+
+  await getButton(page, /^Math, /)
+    .first()
+    .click();
+  await getButton(page, "Close").click();
+
+  await expect(getButton(page, "Select")).toBeVisible();
+  expect(await page.getByTestId("historyList").evaluate((list) => list.scrollTop)).toBeGreaterThan(
+    5000,
+  );
+});
+
 test("History filters by a custom date range", async ({ page }) => {
   await openPreview(page, { route: "/history", scenario: "sampleFamily" });
 

@@ -207,7 +207,7 @@ describe("selection", () => {
   async function selectToday() {
     const app = await openHistoryTab();
     await app.user.press(getButton("Select"));
-    await app.user.press(screen.getByRole("checkbox", { name: "Today, 2 logs" }));
+    await app.user.press(screen.getByRole("checkbox", { name: "Today, 1 h 45 min, 2 logs" }));
     return app;
   }
 
@@ -222,7 +222,7 @@ describe("selection", () => {
   test("a second press on a date deselects its logs", async () => {
     const { user } = await selectToday();
 
-    await user.press(screen.getByRole("checkbox", { name: "Today, 2 logs" }));
+    await user.press(screen.getByRole("checkbox", { name: "Today, 1 h 45 min, 2 logs" }));
 
     expect(getButton("Delete")).toBeDisabled();
   });

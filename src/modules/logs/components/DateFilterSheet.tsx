@@ -5,6 +5,7 @@ import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
 import { DateRangeField } from "@/components/forms/DateRangeField";
 import { Sheet } from "@/components/overlays/Sheet";
+import { SheetFooter } from "@/components/overlays/SheetBody";
 import { useToday } from "@/hooks/TodayProvider";
 import type { DateRange } from "@/lib/localDate";
 import { usePreference } from "@/modules/preferences/hooks/usePreferences";
@@ -57,11 +58,13 @@ export function DateFilterSheet({
         errorMessage={isOrderValid ? undefined : "The end date can't be before the start date."}
         onChange={setCustomRange}
       />
-      <Button
-        label="Show these dates"
-        isDisabled={!isOrderValid}
-        onPress={() => onSelect(customRange)}
-      />
+      <SheetFooter>
+        <Button
+          label="Show these dates"
+          isDisabled={!isOrderValid}
+          onPress={() => onSelect(customRange)}
+        />
+      </SheetFooter>
     </Sheet>
   );
 }

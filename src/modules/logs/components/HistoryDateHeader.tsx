@@ -29,9 +29,10 @@ export function HistoryDateHeader({
 }: HistoryDateHeaderProps): ReactElement {
   const today = useToday();
   const title = getRelativeDayName(date, today) ?? formatLongDate(date, today);
+  const totalText = formatDuration(totalMinutes);
   const heading = (
     <View style={layoutStyles.fill}>
-      <SectionHeader title={title} detail={formatDuration(totalMinutes)} />
+      <SectionHeader title={title} detail={totalText} />
     </View>
   );
   if (!isSelecting) return <View style={styles.header}>{heading}</View>;
@@ -39,7 +40,7 @@ export function HistoryDateHeader({
   return (
     <Touchable
       role="checkbox"
-      label={`${title}, ${formatCount(logIds.length, "log")}`}
+      label={`${title}, ${totalText}, ${formatCount(logIds.length, "log")}`}
       aria-checked={isSelected}
       onPress={() => onToggle(logIds)}
       style={styles.header}

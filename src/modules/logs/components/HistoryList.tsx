@@ -11,6 +11,9 @@ import type { HistoryItem } from "../model/historyItem";
 import { HistoryDateHeader } from "./HistoryDateHeader";
 import { HistoryLogRow } from "./HistoryLogRow";
 
+/** Rows within this distance of the viewport are rendered, and so add to the cost of each tap. */
+const DRAW_DISTANCE = 250;
+
 interface HistoryListProps {
   ref: Ref<FlashListRef<HistoryItem>>;
   items: readonly HistoryItem[];
@@ -59,6 +62,7 @@ export function HistoryList({
       getItemType={(item) => item.kind}
       // The default keeps the visible rows in position, which hides a log added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
       refreshControl={refreshControl}
