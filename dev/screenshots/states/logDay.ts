@@ -22,6 +22,14 @@ export const screenStates: ScreenState[] = [
   { name: "log-day-everyone", ...EVERYONE },
   { name: "log-day-stress", route: "/logs/day", scenario: "stressTest" },
   { name: "log-day-partly-logged", ...EVERYONE, route: "/logs/day?date=2027-01-06" },
+  {
+    name: "log-day-fully-logged",
+    ...EVERYONE,
+    async prepare(page) {
+      await getButton(page, "Log all").click();
+      await getButton(page, "Everyone's day is logged").click();
+    },
+  },
   { name: "log-day-day-off", ...EVERYONE, route: "/logs/day?date=2026-11-25" },
   { name: "log-day-weekend", ...EVERYONE, route: "/logs/day?date=2027-01-02" },
   { name: "log-day-outside-year", ...ADA, route: `${ADA.route}&date=2026-06-01` },

@@ -52,13 +52,14 @@ export function LogDayForm({
       submitLabel="Log all"
       isSubmitDisabled={entries.every(({ isChecked }) => !isChecked)}
       footerSummary={
-        isComplete ? (
-          <Button label="Log something else" variant="text" onPress={openLogActivity} />
-        ) : (
+        !isComplete && (
           <Text variant="secondary" isCentered>
             {buildSummary(entries)}
           </Text>
         )
+      }
+      secondaryAction={
+        isComplete && <Button label="Log something else" variant="text" onPress={openLogActivity} />
       }
     >
       <LogDayStepper
