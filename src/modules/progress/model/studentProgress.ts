@@ -4,6 +4,7 @@ import {
   type Goal,
   type GoalScope,
   listEffectiveGoals,
+  listScopes,
 } from "@/modules/goals/model/goal";
 import { listScheduledWeekdays, type ScheduleItem } from "@/modules/schedules/model/scheduleItem";
 import { type DayOff, filterDaysOffForStudent } from "@/modules/schoolYears/model/dayOff";
@@ -84,20 +85,6 @@ export function calculateStudentProgress(
     pace: findFurthestBehind(paces),
     requiredWeeklyMinutes: calculateWeeklyMinutes(paces),
   };
-}
-
-/** Every scope that can have a goal, in display order. */
-export function listScopes(
-  subjectTypes: readonly SubjectType[],
-): (GoalScope & { label: string })[] {
-  return [
-    { metric: "minutes", typeId: null, label: "Overall" },
-    ...subjectTypes.flatMap(({ id, name }) => [
-      { metric: "minutes" as const, typeId: id, label: name },
-      { metric: "homeMinutes" as const, typeId: id, label: `${name} at home` },
-    ]),
-    { metric: "schoolDays", typeId: null, label: "School days" },
-  ];
 }
 
 function findByScope<T extends GoalScope>(items: readonly T[], scope: GoalScope): T | null {

@@ -1,11 +1,8 @@
 import type { ReactElement } from "react";
 
-import type { ButtonProps } from "@/components/controls/Button";
 import { showToast } from "@/components/feedback/toast";
 import { goBack } from "@/components/navigation/goBack";
-import { Dialog } from "@/components/overlays/Dialog";
-import { useDatabaseWrite } from "@/database/useDatabaseWrite";
-import { getSaveErrorMessage } from "@/lib/errors";
+import { DeleteDialog } from "@/components/overlays/DeleteDialog";
 import { formatCount } from "@/lib/numberFormat";
 import { deleteStudent } from "@/modules/students/data/studentRepository";
 import type { Student } from "@/modules/students/model/student";
@@ -23,33 +20,23 @@ export function DeleteStudentDialog({
   onArchive,
   onCancel,
 }: DeleteStudentDialogProps): ReactElement {
-  const deletion = useDatabaseWrite((transaction) => deleteStudent(transaction, student.id), {
-    onSuccess() {
-      goBack();
-      showToast("Student deleted");
-    },
-  });
-  const deleteAction: ButtonProps = {
-    label: "Delete",
-    variant: "danger",
-    isBusy: deletion.status === "pending" || deletion.status === "success",
-    onPress: deletion.run,
-  };
-  const archiveAction: ButtonProps = {
-    label: "Archive instead",
-    variant: "secondary",
-    isDisabled: deleteAction.isBusy,
-    onPress: onArchive,
-  };
   const logs = logCount > 0 ? `${formatCount(logCount, "log")}, ` : "";
 
   return (
-    <Dialog
+    <DeleteDialog
       title={`Delete ${student.name}?`}
       message={`This student's ${logs}schedule and goals will be deleted too. This can't be undone.`}
-      actions={student.isArchived ? [deleteAction] : [archiveAction, deleteAction]}
-      errorMessage={deletion.status === "error" ? getSaveErrorMessage(deletion.error) : undefined}
+      alternativeAction={
+        student.isArchived ? undefined : { label: "Archive instead", onPress: onArchive }
+      }
+      deleteRecord={(transaction) => deleteStudent(transaction, student.id)}
+      onDeleted={leaveDeletedStudent}
       onCancel={onCancel}
     />
   );
+}
+
+function leaveDeletedStudent(): void {
+  goBack();
+  showToast("Student deleted");
 }
