@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 
 import { IconButton } from "@/components/controls/IconButton";
 import { QueryScreen } from "@/components/screens/QueryScreen";
@@ -30,7 +30,9 @@ export function StudentDetailScreen(): ReactElement {
 }
 
 function StudentDetailContent({ detail }: { detail: StudentDetail }): ReactElement {
-  const { student, activeYear, yearGrades, logCount } = detail;
+  const { student, activeYear } = detail;
+  // The sections below the calendar start off screen, so they render after the first frame.
+  const deferredDetail = useDeferredValue(detail, null);
 
   function openEditStudent(): void {
     router.navigate({ pathname: "/students/[studentId]/edit", params: { studentId: student.id } });
@@ -46,20 +48,28 @@ function StudentDetailContent({ detail }: { detail: StudentDetail }): ReactEleme
       {activeYear && <StudentInfoGrid student={student} progress={activeYear.progress} />}
       <StudentLinks detail={detail} />
       {activeYear && (
-        <>
-          <AttendanceCalendar
-            key={activeYear.schoolYear.id}
-            student={student}
-            attendance={activeYear.attendance}
-            canBackfill={activeYear.canBackfill}
-          />
-          <GoalPaceSection student={student} progress={activeYear.progress} />
-          <SubjectHoursSection loggedSubjects={activeYear.loggedSubjects} />
-        </>
+        <AttendanceCalendar
+          key={activeYear.schoolYear.id}
+          student={student}
+          attendance={activeYear.attendance}
+          canBackfill={activeYear.canBackfill}
+        />
       )}
+      {deferredDetail && <LowerSections detail={deferredDetail} />}
+    </StackScreen>
+  );
+}
+
+function LowerSections({ detail }: { detail: StudentDetail }): ReactElement {
+  const { student, activeYear, yearGrades, logCount } = detail;
+
+  return (
+    <>
+      {activeYear && <GoalPaceSection student={student} progress={activeYear.progress} />}
+      {activeYear && <SubjectHoursSection loggedSubjects={activeYear.loggedSubjects} />}
       <YearGradesSection yearGrades={yearGrades} />
       <StudentActions student={student} logCount={logCount} />
-    </StackScreen>
+    </>
   );
 }
 
