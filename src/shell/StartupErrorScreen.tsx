@@ -14,7 +14,7 @@ const NEWER_VERSION_TEXT = {
 const OPEN_FAILURE_TEXT = {
   title: "Couldn't open your records",
   message:
-    "Nothing has been erased. Check that this phone has free space, restart it, then try again. Please don't delete the app: that would delete your records too.",
+    "Nothing has been erased. Check that this phone has free space, restart it, then try again.\n\nDeleting the app deletes your records too. Reinstall it only if you have a backup file to restore.",
 };
 
 interface StartupErrorScreenProps {
