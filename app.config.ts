@@ -13,11 +13,13 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: "1",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
