@@ -15,18 +15,23 @@ export function listSubjectTotals(
   studentIds: readonly string[],
   range: DateRange,
 ): Promise<SubjectTotal[]> {
+  // Runs once per group, where a join would look up the subject once per log.
+  const typeIdQuery = reader
+    .select({ typeId: subjects.typeId })
+    .from(subjects)
+    .where(eq(subjects.id, activityLogs.subjectId));
+
   return reader
     .select({
       studentId: activityLogs.studentId,
       subjectId: activityLogs.subjectId,
-      typeId: subjects.typeId,
+      typeId: sql<string>`${typeIdQuery}`,
       totalMinutes,
       homeMinutes: sum(
         sql`iif(${activityLogs.isAway}, 0, ${activityLogs.durationMinutes})`,
       ).mapWith(Number),
     })
     .from(activityLogs)
-    .innerJoin(subjects, eq(activityLogs.subjectId, subjects.id))
     .where(matchLogs(studentIds, range))
     .groupBy(activityLogs.subjectId, activityLogs.studentId);
 }
