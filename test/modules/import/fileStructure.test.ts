@@ -42,6 +42,12 @@ test.each(
     "a repeated header": [BASIC_HEADER, FIRST_ROW, "", "October", BASIC_HEADER, SECOND_ROW],
     "a week subtotal": [BASIC_HEADER, FIRST_ROW, ",,Week 1 total,45", SECOND_ROW],
     "a dated daily total": [BASIC_HEADER, FIRST_ROW, "2026-09-14,Ada,Daily Total,45", SECOND_ROW],
+    "a title in an ignored column": [
+      `Week,${BASIC_HEADER}`,
+      `1,${FIRST_ROW}`,
+      "Fall term",
+      `1,${SECOND_ROW}`,
+    ],
     "a weekday column": [`Day,${BASIC_HEADER}`, `Mon,${FIRST_ROW}`, `Tue,${SECOND_ROW}`],
     "dates under the header Day": CLEAN_FILE.replace("Date", "Day"),
     "dates under an empty header": CLEAN_FILE.replace("Date", ""),
@@ -131,6 +137,12 @@ test("asks for the columns of a file without a header", async () => {
   const { blocker } = await previewCsv([FIRST_ROW, SECOND_ROW]);
 
   expect(blocker).toEqual({ choiceName: "columns", message: "Which column has the time spent?" });
+});
+
+test("asks for the columns of a file with unknown headers", async () => {
+  const { blocker } = await previewCsv(["Datum;Fach;Dauer", "14.09.2026;Mathe;45"]);
+
+  expect(blocker?.choiceName).toBe("columns");
 });
 
 test("blocks a student column with more than 100 names", async () => {

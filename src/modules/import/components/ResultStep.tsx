@@ -39,16 +39,7 @@ export function ResultStep({
   useAnnouncement(headline);
 
   const footer = (
-    <>
-      {undo.status === "error" && (
-        <Notice tone="danger" message={getSaveErrorMessage(undo.error)} />
-      )}
-      <Button
-        label="Go to Dashboard"
-        isDisabled={isUndoing}
-        onPress={() => router.dismissTo("/")}
-      />
-    </>
+    <Button label="Go to Dashboard" isDisabled={isUndoing} onPress={() => router.dismissTo("/")} />
   );
 
   return (
@@ -67,6 +58,9 @@ export function ResultStep({
           isBusy={isUndoing}
           onPress={() => undo.run(receipt)}
         />
+        {undo.status === "error" && (
+          <Notice tone="danger" message={getSaveErrorMessage(undo.error)} />
+        )}
       </SummaryCard>
       <SkippedGroupList label="Not imported" groups={preview.skippedGroups} />
       <RowGroup>

@@ -38,7 +38,7 @@ export function StudentList({ students, choices, onEdit }: StudentListProps): Re
           )
         }
         title={name}
-        subtitle={describeStudent(student)}
+        subtitle={describeStudent(student, editedKeys.has(key))}
         value={formatDuration(totalMinutes)}
         onPress={!existingStudent || editedKeys.has(key) ? () => onEdit(key) : undefined}
       />
@@ -54,11 +54,15 @@ export function StudentList({ students, choices, onEdit }: StudentListProps): Re
   );
 }
 
-function describeStudent({ key, name, gradeLevel, existingStudent }: PreviewStudent): string {
+function describeStudent(
+  { key, name, gradeLevel, existingStudent }: PreviewStudent,
+  isEdited: boolean,
+): string {
+  const isGradeUnknown = !existingStudent && !isEdited && gradeLevel === "Other";
   const parts = [
     !existingStudent && "New",
     existingStudent?.isArchived && "Archived",
-    formatGradeLevel(gradeLevel),
+    isGradeUnknown ? "Add a grade" : formatGradeLevel(gradeLevel),
     key !== UNNAMED && key !== name && `“${key}” in the file`,
   ];
   return parts.filter(Boolean).join(" · ");

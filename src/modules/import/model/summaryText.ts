@@ -30,7 +30,7 @@ export function formatCreatedRecords(receipt: ImportReceipt): string | null {
   return counts.length > 0 ? `Also added: ${counts.join(", ")}` : null;
 }
 
-/** Example: "Date, Child as Student, Math", followed by a line with the ignored columns. */
+/** Example: "Date · Child as Student · Math", followed by a line with the ignored columns. */
 export function formatColumnSummary({ columns, roles }: ImportPreview): string {
   const usedNames: string[] = [];
   const ignoredNames: string[] = [];
@@ -38,10 +38,15 @@ export function formatColumnSummary({ columns, roles }: ImportPreview): string {
     const role = roles[index] ?? "ignored";
     const label = COLUMN_ROLE_LABELS[role];
     if (role === "ignored") ignoredNames.push(name);
-    else if (isNamedTimeRole(role) || getNameKey(name).startsWith(getNameKey(label)))
-      usedNames.push(name);
+    else if (isNamedTimeRole(role) || hasSamePrefix(name, label)) usedNames.push(name);
     else usedNames.push(`${name} as ${label}`);
   }
   const ignoredLine = ignoredNames.length > 0 ? `Not imported: ${ignoredNames.join(", ")}` : "";
-  return `${usedNames.join(", ")}\n${ignoredLine}`.trim();
+  return `${usedNames.join(" · ")}\n${ignoredLine}`.trim();
+}
+
+/** True for "Notes" and "Note", and for "Time" and "Time spent". */
+function hasSamePrefix(first: string, second: string): boolean {
+  const length = Math.min(first.length, second.length);
+  return getNameKey(first.slice(0, length)) === getNameKey(second.slice(0, length));
 }

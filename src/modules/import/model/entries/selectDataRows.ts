@@ -20,8 +20,8 @@ const TOTAL_WORD_PATTERN = /\b((sub-?)?totals?|sum|average)\b/;
 const TOTAL_LABEL_PATTERN =
   /(^| )(sub-?)?totals?( (hours|hrs|minutes|time|(for|this|week|month)\b.*))?:?$|^(sum|average):?$/;
 
-/** A date followed by more text: a row whose separator differs from the header's. */
-const UNSPLIT_ROW_PATTERN = /^\d+[-/.]\d+\S*[,;| ]/;
+/** A date followed by more text, or two separators: a row that the delimiter did not split. */
+const UNSPLIT_ROW_PATTERN = /^\d+[-/.]\d+\S*[,;| ]|[,;|].*[,;|]/;
 
 const UNSPLIT_ROW_ERROR: RowError = {
   reason: "structure",
@@ -70,6 +70,14 @@ export function selectDataRows(
     return TOTAL_WORD_PATTERN.test(normalizeValue(dateText)) || labels.some(isTotalLabel);
   }
 
+  /** The text of a row's only cell, when that is in the date column or an ignored one. */
+  function findSoleLabel(row: CsvRow): string | null {
+    const labelIndex = row.cells.findIndex((cell) => !isEmptyCell(cell));
+    if (labelIndex !== dateIndex && (roles[labelIndex] ?? "ignored") !== "ignored") return null;
+    const isSoleCell = row.cells.every((cell, index) => index === labelIndex || isEmptyCell(cell));
+    return isSoleCell ? getCell(row, labelIndex) : null;
+  }
+
   function classifyRow(row: CsvRow): RowError | null {
     if (row.hasQuoteError) return QUOTE_ERROR;
     const hasDate = isDate(getCell(row, dateIndex));
@@ -80,9 +88,10 @@ export function selectDataRows(
       return describeRow("Headings", row);
     }
     if (isTotalRow(row, hasDate)) return describeRow("Total", row);
-    if (row.cells.every((cell, index) => index === dateIndex || isEmptyCell(cell))) {
+    const labelText = findSoleLabel(row);
+    if (labelText !== null) {
       if (hasDate) return describeRow("No activity", row);
-      const isUnsplit = UNSPLIT_ROW_PATTERN.test(normalizeValue(getCell(row, dateIndex)));
+      const isUnsplit = UNSPLIT_ROW_PATTERN.test(normalizeValue(labelText));
       return isUnsplit ? UNSPLIT_ROW_ERROR : describeRow("Title", row);
     }
     const hasExtraCell =

@@ -18,8 +18,8 @@ export const COLUMN_ROLE_LABELS: Record<ColumnRole, string> = {
   grade: "Grade",
   subjectType: "Subject type",
   source: "Source",
-  subjectTime: "Time for this subject",
-  studentTime: "Time for this student",
+  subjectTime: "Subject's time",
+  studentTime: "Student's time",
   ignored: "Not imported",
 };
 

@@ -3,7 +3,7 @@ import { findByName } from "@/lib/names";
 import { isLikelyDate } from "../cells/dateCell";
 import { isCheckMark, isDurationText } from "../cells/durationCell";
 import { parseGradeLevel } from "../cells/gradeCell";
-import { type ColumnRole, hasTimeColumn } from "./columnRoles";
+import { type ColumnRole, hasTimeColumn, isDurationRole, isNamedTimeRole } from "./columnRoles";
 import { canNameSubject, type FieldRole, HEADER_KEYS, parseHeader } from "./headerNames";
 import { listDistinctValues, type Table } from "./table";
 
@@ -28,13 +28,33 @@ export function detectColumnRoles(
   const wideRoles = roles.map((role, index) =>
     role === "ignored" ? detectNamedTimeRole(table, index, roles, students) : role,
   );
-  // Beside several subject columns, "Hours" is their total. Beside one, that one is a count.
-  const namedColumnCount = wideRoles.filter((role, index) => role !== roles[index]).length;
-  const hasTotalColumn = table.headers.some((header) => parseHeader(header).key === "total");
-  if (namedColumnCount < (hasTimeColumn(roles) && !hasTotalColumn ? 2 : 1)) return roles;
+  const namedColumnCount = wideRoles.filter(isNamedTimeRole).length;
+  if (namedColumnCount === 0) return roles;
+  if (namedColumnCount === 1 && !canHaveSingleSubjectColumn(table, roles, wideRoles)) return roles;
+  // Beside subject columns, "Hours" is their total.
   return wideRoles.map((role) =>
-    ["minutes", "hours", "duration"].includes(role) ? "ignored" : role,
+    isDurationRole(role) && !isNamedTimeRole(role) ? "ignored" : role,
   );
+}
+
+/**
+ * One unknown column of numbers is a count when the file has a duration, and may itself be the
+ * duration when an unknown column of text could hold the subjects.
+ */
+function canHaveSingleSubjectColumn(
+  table: Table,
+  roles: readonly ColumnRole[],
+  wideRoles: readonly ColumnRole[],
+): boolean {
+  const headers = table.headers.map(parseHeader);
+  if (headers.some(({ key }) => key === "total")) return true;
+  const hasUnknownTextColumn = headers.some(
+    (header, index) =>
+      wideRoles[index] === "ignored" &&
+      canNameSubject(header) &&
+      listDistinctValues(table.rows, [index]).length > 0,
+  );
+  return !hasTimeColumn(roles) && !hasUnknownTextColumn;
 }
 
 function matchHeaders(table: Table): ColumnRole[] {
