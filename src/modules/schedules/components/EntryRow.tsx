@@ -123,7 +123,7 @@ const useStyles = makeStyles(({ shadows }) => ({
     paddingVertical: spacing.sm,
     paddingLeft: 14,
   },
-  // With large text, the duration wraps beneath the name instead of narrowing it.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
+  // The duration wraps beneath a long name instead of narrowing it.
+  text: { flexGrow: 1, maxWidth: "100%" },
   handle: { width: DRAG_HANDLE_WIDTH, alignItems: "center", justifyContent: "center" },
 }));
