@@ -1,12 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
 import type { Dataset } from "@/database/tables";
+import {
+  activateSchoolYear,
+  createSchoolYear,
+} from "@/modules/schoolYears/data/schoolYearRepository";
 import { applyPromotion } from "@/modules/schoolYearTransition/data/promotionRepository";
 import { getPromotionOutcome } from "@/modules/schoolYearTransition/model/promotion";
 
 import { getButton, renderApp } from "../../support/renderApp";
 import { CURRENT_YEAR, NEXT_YEAR } from "../../support/schoolYearRecords";
 import { buildStudent, createSeed, type Seed } from "../../support/seeds";
+import { importCsv } from "../../support/spreadsheets";
 import { createTestDatabase, expectAtomicWrite } from "../../support/testDatabase";
 
 const ROUTE = "/school-years/promotion";
@@ -148,6 +153,19 @@ describe("promotion screen", () => {
     await renderApp({ route: ROUTE, seed: createPendingSeed(records), now: "2027-08-02T09:00" });
 
     expect(screen.getByRole("checkbox", { name: "Ada, Already in Grade 3" })).not.toBeChecked();
+  });
+
+  test("checks a student who was imported with the grade of the previous year", async () => {
+    const database = await createTestDatabase();
+    await importCsv(database, ["Date,Student,Grade,Subject,Minutes", "2026-03-02,Ada,3,Math,45"]);
+    await database.write(async (transaction) => {
+      const { id } = await createSchoolYear(transaction, CURRENT_YEAR);
+      await activateSchoolYear(transaction, id);
+    });
+
+    await renderApp({ route: ROUTE, database });
+
+    expect(screen.getByRole("checkbox", { name: "Ada, Grade 3 to Grade 4" })).toBeChecked();
   });
 
   test("omits archived students and the grade Other", async () => {

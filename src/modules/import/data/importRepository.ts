@@ -11,7 +11,11 @@ import { createLogs } from "@/modules/logs/data/logRepository";
 import { createSchoolYear, listSchoolYears } from "@/modules/schoolYears/data/schoolYearRepository";
 import { setStudentGrade } from "@/modules/students/data/studentGradeRepository";
 import { createStudent } from "@/modules/students/data/studentRepository";
-import { listPastYears, type StudentGrade } from "@/modules/students/model/studentGrade";
+import {
+  findStoredGrade,
+  listPastYears,
+  type StudentGrade,
+} from "@/modules/students/model/studentGrade";
 import { createSubject } from "@/modules/subjects/data/subjectRepository";
 import { createSubjectType } from "@/modules/subjects/data/subjectTypeRepository";
 import { pickUnusedColor } from "@/modules/subjects/model/subject";
@@ -139,10 +143,7 @@ async function storePastGrades(
     for (const [student, periods] of gradePeriods) {
       const studentId = getRequiredValue(idsByStudent, student);
       const [gradeLevel] = listGradesIn(periods, year);
-      const hasGrade = family.studentGrades.some(
-        (grade) => grade.studentId === studentId && grade.schoolYearId === year.id,
-      );
-      if (!gradeLevel || hasGrade) continue;
+      if (!gradeLevel || findStoredGrade(family.studentGrades, studentId, year.id)) continue;
 
       const logCount = await transaction.$count(
         activityLogs,

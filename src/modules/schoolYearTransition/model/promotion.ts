@@ -2,7 +2,7 @@ import { GRADE_LEVELS, type GradeLevel } from "@/lib/gradeLevel";
 import { toLocalDate } from "@/lib/localDate";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 import type { Student } from "@/modules/students/model/student";
-import { getGradeForYear, type StudentGrade } from "@/modules/students/model/studentGrade";
+import { findStoredGrade, type StudentGrade } from "@/modules/students/model/studentGrade";
 
 /** The next grade, or "archive" after grade 12. */
 export type PromotionOutcome = GradeLevel | "archive";
@@ -46,8 +46,8 @@ function isGradeEnteredAfter(
   schoolYear: SchoolYear,
   storedGrades: readonly StudentGrade[],
 ): boolean {
-  const isAddedLater = toLocalDate(new Date(student.createdAt)) > schoolYear.endDate;
-  return (
-    isAddedLater || getGradeForYear(student, schoolYear.id, storedGrades) !== student.gradeLevel
-  );
+  const storedGrade = findStoredGrade(storedGrades, student.id, schoolYear.id);
+  // The stored grade takes precedence, because Import creates a student today with a past grade.
+  if (storedGrade) return storedGrade.gradeLevel !== student.gradeLevel;
+  return toLocalDate(new Date(student.createdAt)) > schoolYear.endDate;
 }
