@@ -2,6 +2,7 @@ import type { Dataset } from "@/database/tables";
 import { getFamilyDayStatus, loadLogDay } from "@/modules/logs/data/logDayRepository";
 import { listActiveScheduleItems } from "@/modules/schedules/data/scheduleRepository";
 
+import { CURRENT_YEAR, PREVIOUS_YEAR } from "../../support/schoolYearRecords";
 import {
   buildDayOff,
   buildLog,
@@ -11,6 +12,14 @@ import {
 } from "../../support/seeds";
 import { createTestDatabase } from "../../support/testDatabase";
 import { createScheduleSeed } from "./scheduleSeeds";
+
+/** A day off on 2027-01-07 whose school year has since been shortened to end before that date. */
+function buildOutOfRangeDayOffRecords(): Partial<Dataset> {
+  return {
+    schoolYears: [PREVIOUS_YEAR, CURRENT_YEAR],
+    daysOff: [buildDayOff({ schoolYearId: PREVIOUS_YEAR.id })],
+  };
+}
 
 describe("loadLogDay", () => {
   async function loadEntries(
@@ -69,6 +78,14 @@ describe("loadLogDay", () => {
     ]);
   });
 
+  test("ignores a day off that lies outside its school year", async () => {
+    expect(await loadEntries(buildOutOfRangeDayOffRecords())).toMatchObject([
+      { isChecked: true },
+      { isChecked: true },
+      { isChecked: true },
+    ]);
+  });
+
   test("keeps the items checked on a day off when opened for that student", async () => {
     expect(await loadEntries({ daysOff: [buildDayOff()] }, "ben")).toMatchObject([
       { isChecked: true },
@@ -93,6 +110,13 @@ describe("getFamilyDayStatus", () => {
 
   test("counts only the items of studentIds", async () => {
     expect(await getStatus({}, ["ben"])).toEqual({ scheduledCount: 1, remainingCount: 1 });
+  });
+
+  test("ignores a day off that lies outside its school year", async () => {
+    expect(await getStatus(buildOutOfRangeDayOffRecords())).toEqual({
+      scheduledCount: 3,
+      remainingCount: 3,
+    });
   });
 
   test("omits a student with the day off", async () => {

@@ -1,13 +1,14 @@
-import { and, eq, gte, lte } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { Reader } from "@/database/database";
-import { activityLogs, daysOff } from "@/database/schema";
+import { activityLogs } from "@/database/schema";
 import type { LocalDate } from "@/lib/localDate";
 import { getWeekday } from "@/lib/weekday";
 import { listActiveScheduleItems } from "@/modules/schedules/data/scheduleRepository";
 import type { ScheduleItem } from "@/modules/schedules/model/scheduleItem";
+import { listDaysOffOnDate } from "@/modules/schoolYears/data/dayOffRepository";
 import { listSchoolYears } from "@/modules/schoolYears/data/schoolYearRepository";
-import { type DayOff, filterDaysOffForStudent } from "@/modules/schoolYears/model/dayOff";
+import { filterDaysOffForStudent } from "@/modules/schoolYears/model/dayOff";
 import { findYearContaining } from "@/modules/schoolYears/model/schoolYear";
 import { listStudents } from "@/modules/students/data/studentRepository";
 import { listSubjects } from "@/modules/subjects/data/subjectRepository";
@@ -69,11 +70,4 @@ function listLogsOnDate(reader: Reader, date: LocalDate): Promise<DayLog[]> {
     .select({ studentId, subjectId, durationMinutes, source })
     .from(activityLogs)
     .where(eq(activityLogs.date, date));
-}
-
-function listDaysOffOnDate(reader: Reader, date: LocalDate): Promise<DayOff[]> {
-  return reader
-    .select()
-    .from(daysOff)
-    .where(and(lte(daysOff.startDate, date), gte(daysOff.endDate, date)));
 }

@@ -1,10 +1,11 @@
-import { eq } from "drizzle-orm";
+import { and, eq, getTableColumns, gte, lte } from "drizzle-orm";
 
 import { insertRows, isInList } from "@/database/bulk";
 import type { Reader, Transaction } from "@/database/database";
-import { daysOff } from "@/database/schema";
+import { daysOff, schoolYears } from "@/database/schema";
 import { formatDateRange } from "@/lib/dateFormat";
 import { ValidationError } from "@/lib/errors";
+import type { LocalDate } from "@/lib/localDate";
 
 import { type DayOff, isWithinYear } from "../model/dayOff";
 import { getSchoolYear } from "./schoolYearRepository";
@@ -15,6 +16,22 @@ export function listDaysOff(reader: Reader, schoolYearId: string): Promise<DayOf
     .from(daysOff)
     .where(eq(daysOff.schoolYearId, schoolYearId))
     .orderBy(daysOff.startDate);
+}
+
+/** A day off applies only within its school year, whose dates may have changed since it was saved. */
+export function listDaysOffOnDate(reader: Reader, date: LocalDate): Promise<DayOff[]> {
+  return reader
+    .select(getTableColumns(daysOff))
+    .from(daysOff)
+    .innerJoin(schoolYears, eq(daysOff.schoolYearId, schoolYears.id))
+    .where(
+      and(
+        lte(daysOff.startDate, date),
+        gte(daysOff.endDate, date),
+        lte(schoolYears.startDate, date),
+        gte(schoolYears.endDate, date),
+      ),
+    );
 }
 
 export async function createDaysOff(
