@@ -4,7 +4,7 @@ import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 import { getSchoolYearNotice } from "@/modules/schoolYears/model/schoolYearNotice";
 
 import { getButton, renderApp } from "../../support/renderApp";
-import { CURRENT_YEAR, NEXT_YEAR } from "../../support/schoolYearRecords";
+import { CURRENT_YEAR, NEXT_YEAR, PREVIOUS_YEAR } from "../../support/schoolYearRecords";
 import { createSeed } from "../../support/seeds";
 
 const ACTIVE_NEXT_YEAR = { ...NEXT_YEAR, isActive: true };
@@ -83,6 +83,15 @@ describe("on the dashboard", () => {
     await user.press(getButton("Review"));
 
     expect(router.getPathname()).toBe("/school-years/promotion");
+  });
+
+  test("offers to add a year containing today before the active year starts", async () => {
+    const schoolYears = [PREVIOUS_YEAR, CURRENT_YEAR];
+    const { user } = await renderDashboard(schoolYears, "2026-07-15");
+
+    await user.press(getButton("Add a year"));
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Summer 2026");
   });
 
   test("gives the start date of a year that has not started", async () => {

@@ -46,6 +46,19 @@ export function SchoolYearNotice({ notice }: { notice: SchoolYearNoticeValue }):
         />
       );
     case "yearNotStarted":
-      return <Notice icon="calendar" message={`${startSentence} Goals count from that day.`} />;
+      return (
+        <Notice
+          icon="calendar"
+          message={`${startSentence} Goals count from that day.`}
+          action={{
+            label: "Add a year",
+            onPress: () =>
+              router.navigate({
+                pathname: "/school-years/new",
+                params: { ...notice.suggestedRange },
+              }),
+          }}
+        />
+      );
   }
 }

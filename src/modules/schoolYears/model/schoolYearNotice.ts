@@ -1,4 +1,4 @@
-import { isInRange, type LocalDate } from "@/lib/localDate";
+import { type DateRange, isInRange, type LocalDate } from "@/lib/localDate";
 
 import { findNextYear } from "./adjacentYears";
 import {
@@ -7,12 +7,12 @@ import {
   findYearContaining,
   type SchoolYear,
 } from "./schoolYear";
+import { suggestSchoolYear } from "./suggestSchoolYear";
 
-export interface SchoolYearNoticeValue {
-  kind: "switchYear" | "yearEnded" | "promotionPending" | "yearNotStarted";
-  /** The year to activate for switchYear, otherwise the active year. */
-  schoolYear: SchoolYear;
-}
+/** schoolYear is the year to activate for switchYear, and otherwise the active year. */
+export type SchoolYearNoticeValue =
+  | { kind: "switchYear" | "yearEnded" | "promotionPending"; schoolYear: SchoolYear }
+  | { kind: "yearNotStarted"; schoolYear: SchoolYear; suggestedRange: DateRange };
 
 export function getSchoolYearNotice(
   schoolYears: readonly SchoolYear[],
@@ -33,5 +33,8 @@ export function getSchoolYearNotice(
   if (canOfferPromotion(activeYear, today)) {
     return { kind: "promotionPending", schoolYear: activeYear };
   }
-  return isInRange(today, activeYear) ? null : { kind: "yearNotStarted", schoolYear: activeYear };
+  if (isInRange(today, activeYear)) return null;
+
+  const { startDate, endDate } = suggestSchoolYear(today, schoolYears);
+  return { kind: "yearNotStarted", schoolYear: activeYear, suggestedRange: { startDate, endDate } };
 }
