@@ -239,6 +239,15 @@ describe("domain rules", () => {
     );
   });
 
+  test.each([
+    { startDate: "2027-07-01", endDate: "9999-12-31" },
+    { startDate: "0026-08-01", endDate: "0027-06-30" },
+  ])("rejects a school year from $startDate to $endDate", (range) => {
+    expect(getTablesErrorMessage({ schoolYears: buildTwoYears(range) })).toBe(
+      "This backup is damaged: the school year 2027/28 has a name or dates that aren't allowed.",
+    );
+  });
+
   test("rejects two active school years", () => {
     expect(getTablesErrorMessage({ schoolYears: buildTwoYears({ isActive: true }) })).toBe(
       "This backup is damaged: more than one school year is active.",

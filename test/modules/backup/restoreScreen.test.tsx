@@ -317,6 +317,30 @@ describe("saved copies", () => {
     expect(screen.queryByRole("button", { name: SAVED_COPY_LABEL })).toBeNull();
   });
 
+  test("deletes a copy that cannot be parsed", async () => {
+    const { user, services } = await renderApp({
+      route: "/backup/restore",
+      configureServices: ({ storedFiles }) =>
+        storedFiles.set("hoursprout-copy_1_20270107T0941_3-logs.json", '{"format":"hourspr'),
+    });
+    await user.press(getButton(SAVED_COPY_LABEL));
+
+    await user.press(getButton("Delete this copy"));
+    await user.press(getButton("Delete"));
+
+    expect(services.storedFiles.size).toBe(0);
+    expect(screen.queryByRole("button", { name: SAVED_COPY_LABEL })).toBeNull();
+  });
+
+  test("does not offer deletion for a picked file that cannot be parsed", async () => {
+    const app = await renderAfterRestore();
+    await app.user.press(getButton("Use a different backup"));
+
+    await pickDocument(app, buildDocument('{"format":"hourspr'));
+
+    expect(screen.queryByRole("button", { name: "Delete this copy" })).toBeNull();
+  });
+
   test("explains a failed deletion", async () => {
     const { user, services } = await renderAfterRestore();
     services.files.deleteFile.mockRejectedValueOnce(new Error("EIO"));

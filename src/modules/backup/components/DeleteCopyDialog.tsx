@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { Dialog } from "@/components/overlays/Dialog";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { formatCount } from "@/lib/numberFormat";
-import { useServices } from "@/services/ServicesContext";
+
+import { useDeleteSavedCopy } from "../hooks/useDeleteSavedCopy";
 
 interface DeleteCopyDialogProps {
   fileName: string;
@@ -18,8 +18,7 @@ export function DeleteCopyDialog({
   onDeleted,
   onCancel,
 }: DeleteCopyDialogProps): ReactElement {
-  const { files } = useServices();
-  const deletion = useAsyncAction(() => files.deleteFile(fileName), { onSuccess: onDeleted });
+  const deletion = useDeleteSavedCopy(fileName, onDeleted);
 
   return (
     <Dialog

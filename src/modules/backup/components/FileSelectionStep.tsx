@@ -13,12 +13,14 @@ import { forwardDocument } from "@/services/forwardedDocument";
 import type { PickedDocument } from "@/services/services";
 
 import type { FileSelectionState } from "../hooks/useFileSelection";
+import { DeleteCopyButton } from "./DeleteCopyButton";
 import { SavedCopyList } from "./SavedCopyList";
 
 export function FileSelectionStep({
   selection,
   isLoading,
   errorMessage,
+  unreadableCopy,
   pickFile,
   selectSavedCopy,
   clearSelection,
@@ -47,6 +49,9 @@ export function FileSelectionStep({
           <Text variant="secondary" isCentered>
             Nothing on this phone was changed.
           </Text>
+          {unreadableCopy && (
+            <DeleteCopyButton savedCopy={unreadableCopy} onDeleted={clearSelection} />
+          )}
         </SummaryCard>
       ) : (
         <SummaryCard

@@ -7,10 +7,11 @@ import { formatCount } from "@/lib/numberFormat";
 
 import { useSavedCopies } from "../hooks/useSavedCopies";
 import { formatTimestamp } from "../model/formatTimestamp";
+import type { SavedCopy } from "../model/savedCopy";
 
 interface SavedCopyListProps {
   isDisabled: boolean;
-  onSelect: (fileName: string) => void;
+  onSelect: (savedCopy: SavedCopy) => void;
 }
 
 /** Renders nothing until a restore has saved a copy. */
@@ -29,14 +30,14 @@ export function SavedCopyList({ isDisabled, onSelect }: SavedCopyListProps): Rea
   if (savedCopies.length === 0) return null;
   return (
     <RowGroup label="Copies saved before a restore">
-      {savedCopies.map(({ fileName, createdAt, logCount }) => (
+      {savedCopies.map((savedCopy) => (
         <Row
-          key={fileName}
+          key={savedCopy.fileName}
           icon="arrow-undo"
-          title={formatTimestamp(createdAt)}
-          subtitle={formatCount(logCount, "log")}
+          title={formatTimestamp(savedCopy.createdAt)}
+          subtitle={formatCount(savedCopy.logCount, "log")}
           isDisabled={isDisabled}
-          onPress={() => onSelect(fileName)}
+          onPress={() => onSelect(savedCopy)}
         />
       ))}
     </RowGroup>

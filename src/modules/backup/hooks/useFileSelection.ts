@@ -13,16 +13,20 @@ import {
   parsePickedDocument,
   parseRestoreSource,
 } from "../model/restoreSource";
+import type { SavedCopy } from "../model/savedCopy";
 
 const READ_ERROR_MESSAGE =
   "Couldn't open this file. If it's stored online, download it to this phone, then try again.";
+const UNREADABLE_COPY_MESSAGE = "This copy couldn't be read and may be damaged.";
 
 export interface FileSelectionState {
   selection: FileSelection | null;
   isLoading: boolean;
   errorMessage: string | null;
+  /** The saved copy that errorMessage refers to. Null when it refers to another file. */
+  unreadableCopy: SavedCopy | null;
   pickFile: () => void;
-  selectSavedCopy: (fileName: string) => void;
+  selectSavedCopy: (savedCopy: SavedCopy) => void;
   clearSelection: () => void;
 }
 
@@ -30,6 +34,7 @@ export interface FileSelectionState {
 export function useFileSelection(): FileSelectionState {
   const { documentPicker, files } = useServices();
   const [selection, setSelection] = useState<FileSelection | null>(null);
+  const [requestedCopy, setRequestedCopy] = useState<SavedCopy | null>(null);
   const load = useAsyncAction((loadFile: () => Promise<FileSelection | null>) => loadFile(), {
     onSuccess: (result) => setSelection(result),
   });
@@ -43,10 +48,20 @@ export function useFileSelection(): FileSelectionState {
   return {
     selection,
     isLoading: load.status === "pending",
-    errorMessage: load.status === "error" ? getLoadErrorMessage(load.error) : null,
-    pickFile: () => load.run(() => loadPickedFile(documentPicker)),
-    selectSavedCopy: (fileName) => load.run(() => loadSavedCopy(files, fileName)),
-    clearSelection: () => setSelection(null),
+    errorMessage: load.status === "error" ? getLoadErrorMessage(load.error, requestedCopy) : null,
+    unreadableCopy: load.status === "error" ? requestedCopy : null,
+    pickFile() {
+      setRequestedCopy(null);
+      load.run(() => loadPickedFile(documentPicker));
+    },
+    selectSavedCopy(savedCopy) {
+      setRequestedCopy(savedCopy);
+      load.run(() => loadSavedCopy(files, savedCopy.fileName));
+    },
+    clearSelection() {
+      setSelection(null);
+      load.reset();
+    },
   };
 }
 
@@ -69,6 +84,8 @@ async function loadForwardedFile(forwardedDocument: PickedDocument): Promise<Fil
   return parsePickedDocument(forwardedDocument);
 }
 
-function getLoadErrorMessage(error: unknown): string {
+function getLoadErrorMessage(error: unknown, requestedCopy: SavedCopy | null): string {
+  // The other messages suggest downloading the file again, which is impossible for a saved copy.
+  if (requestedCopy) return UNREADABLE_COPY_MESSAGE;
   return error instanceof ValidationError ? error.userMessage : READ_ERROR_MESSAGE;
 }

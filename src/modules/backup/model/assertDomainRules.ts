@@ -3,6 +3,7 @@ import type { Dataset } from "@/database/tables";
 import { groupBy } from "@/lib/collections";
 import { formatDate } from "@/lib/dateFormat";
 import { intersectRanges, type LocalDate } from "@/lib/localDate";
+import { schoolYearInputSchema } from "@/modules/schoolYears/model/schoolYear";
 
 import { createCorruptBackupError, RECORD_LABELS } from "./backup";
 
@@ -37,6 +38,12 @@ function assertYearRanges(schoolYears: Dataset["schoolYears"]): void {
       throw createCorruptBackupError(
         `School year ${year.id} has endDate ${year.endDate} <= startDate ${year.startDate}`,
         `the school year ${year.name} doesn't end after it starts`,
+      );
+    }
+    if (!schoolYearInputSchema.safeParse(year).success) {
+      throw createCorruptBackupError(
+        `School year ${year.id} with range ${year.startDate}..${year.endDate} fails schoolYearInputSchema`,
+        `the school year ${year.name} has a name or dates that aren't allowed`,
       );
     }
     const previousYear = sortedYears[index - 1];
