@@ -59,6 +59,15 @@ describe("Copy day to…", () => {
     expect(listScheduleRows("Wednesday")).toEqual(["Art, 1 h", "Math, 1 h", "PE, 30 min"]);
   });
 
+  test.each(["Replace", "Append"])("Undo reverts %s", async (buttonName) => {
+    const { user } = await openWednesdayDialog();
+    await user.press(getButton(buttonName));
+
+    await user.press(getButton("Undo"));
+
+    expect(listScheduleRows("Wednesday")).toEqual(["Art, 1 h"]);
+  });
+
   test("Cancel copies nothing", async () => {
     const { user } = await openWednesdayDialog();
 
@@ -107,6 +116,18 @@ describe("Copy another student's week", () => {
     await user.press(getButton(buttonName));
 
     expect(listScheduleRows("Monday")).toEqual(expected);
+  });
+
+  test("Undo restores a replaced week", async () => {
+    const seed = createScheduleSeed(buildScheduleItem({ studentId: "ben", weekday: 6 }));
+    const { user, database } = await openSourceSheet(seed);
+    const initialTables = await database.readTables();
+    await user.press(getButton(/^Ada/));
+    await user.press(getButton("Replace"));
+
+    await user.press(getButton("Undo"));
+
+    expect(await database.readTables()).toEqual(initialTables);
   });
 
   test("shows a failed write in the sheet", async () => {

@@ -6,6 +6,7 @@ import {
   listActiveScheduleItems,
   listStudentScheduleItems,
   reorderScheduleItems,
+  revertScheduleChange,
   updateScheduleItem,
 } from "@/modules/schedules/data/scheduleRepository";
 import type { DayCopy, WeekCopy } from "@/modules/schedules/model/scheduleCopy";
@@ -163,6 +164,14 @@ test.each<[string, Seed]>([
   ["reorderScheduleItems", (transaction) => reorderScheduleItems(transaction, ["second", "first"])],
   ["copyScheduleDay", (transaction) => copyScheduleDay(transaction, DAY_COPY)],
   ["copyScheduleWeek", (transaction) => copyScheduleWeek(transaction, WEEK_COPY)],
+  [
+    "revertScheduleChange",
+    (transaction) =>
+      revertScheduleChange(transaction, {
+        addedItemIds: ["first"],
+        removedItems: [buildScheduleItem({ weekday: 5 })],
+      }),
+  ],
 ])("%s is atomic", async (_, operation) => {
   const seed = createScheduleSeed(
     buildScheduleItem({ weekday: 3 }),

@@ -128,6 +128,15 @@ describe("editing", () => {
     expect(listScheduleRows("Monday")).toEqual(["PE, 30 min"]);
   });
 
+  test("Undo restores a removed item at its index", async () => {
+    const { user } = await openMathOnMonday();
+    await user.press(getButton("Remove from Monday"));
+
+    await user.press(getButton("Undo"));
+
+    expect(listScheduleRows("Monday")).toEqual(["Math, 1 h", "PE, 30 min"]);
+  });
+
   test.each(["Save", "Remove from Monday"])("shows a failed write of %s", async (buttonName) => {
     const { user, database } = await openMathOnMonday();
     database.failNextStatement(/^COMMIT/);

@@ -105,6 +105,17 @@ test("restores a deleted day off with Undo", async () => {
   ]);
 });
 
+test("offers Undo again after a failed Undo", async () => {
+  const { user, database } = await renderDaysOff();
+  await user.press(getButton("Delete Fall break for Everyone"));
+  database.failNextStatement(/^COMMIT/);
+  await user.press(getButton("Undo"));
+
+  await user.press(getButton("Undo"));
+
+  expect((await database.readTables()).daysOff).toMatchObject([{ name: "Fall break" }]);
+});
+
 test("shows the not-found state for a day off of another year", async () => {
   await renderDaysOff([FALL_BREAK], `/school-years/next/day-off?dayOffId=${FALL_BREAK.id}`);
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
+import { useUndoToast } from "@/components/feedback/useUndoToast";
 import { DeleteDialog } from "@/components/overlays/DeleteDialog";
 import { sumBy } from "@/lib/collections";
 import { formatDuration } from "@/lib/duration";
 import { formatCount } from "@/lib/numberFormat";
 
 import { deleteLogs, revertLogChange } from "../data/logRepository";
-import { useUndoToast } from "../hooks/useUndoToast";
 import type { ActivityLog, LogChange } from "../model/activityLog";
 
 interface DeleteLogsDialogProps {

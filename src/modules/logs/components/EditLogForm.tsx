@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 
 import { IconButton } from "@/components/controls/IconButton";
+import { useUndoToast } from "@/components/feedback/useUndoToast";
 import { useSaveForm } from "@/components/forms/useSaveForm";
 import { FormScreen } from "@/components/screens/FormScreen";
 
 import { revertLogChange, updateLog } from "../data/logRepository";
 import type { LogWithOptions } from "../hooks/useLogWithOptions";
-import { useUndoToast } from "../hooks/useUndoToast";
 import { logFormSchema, toLogFormValues } from "../model/logForm";
 import { DeleteLogsDialog } from "./DeleteLogsDialog";
 import { LogFields } from "./LogFields";

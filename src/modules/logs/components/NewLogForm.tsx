@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
+import { useUndoToast } from "@/components/feedback/useUndoToast";
 import { useSaveForm } from "@/components/forms/useSaveForm";
 import { FormScreen } from "@/components/screens/FormScreen";
 
 import { createLogs, revertLogChange } from "../data/logRepository";
-import { useUndoToast } from "../hooks/useUndoToast";
 import { logFormSchema, type LogFormValues, toLogInputs } from "../model/logForm";
 import type { LogOptions } from "../model/logOptions";
 import { LogFields } from "./LogFields";

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { useUndoToast } from "@/components/feedback/useUndoToast";
 import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import type { AsyncAction } from "@/hooks/useAsyncAction";
 import { getSaveErrorMessage } from "@/lib/errors";
@@ -12,7 +13,6 @@ import {
   createBackfillLogs,
 } from "../data/backfillRepository";
 import { revertLogChange } from "../data/logRepository";
-import { useUndoToast } from "./useUndoToast";
 
 interface BackfillActions {
   logAction: AsyncAction<BackfillSelection>;

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { useUndoToast } from "@/components/feedback/useUndoToast";
 import type { FormStatus } from "@/components/forms/useSaveForm";
 import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import { getSaveErrorMessage } from "@/lib/errors";
@@ -14,7 +15,6 @@ import {
   type EntryEdits,
   isEntryChanged,
 } from "../model/logDayEdits";
-import { useUndoToast } from "./useUndoToast";
 
 const NO_EDITS: EntryEdits = new Map();
 

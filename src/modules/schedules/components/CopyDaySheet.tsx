@@ -3,16 +3,15 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
-import { showToast } from "@/components/feedback/toast";
 import { Sheet } from "@/components/overlays/Sheet";
 import { SheetFooter } from "@/components/overlays/SheetBody";
 import { ChoiceRow } from "@/components/rows/ChoiceRow";
 import { RowGroup } from "@/components/rows/RowGroup";
-import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import { toggleItem } from "@/lib/collections";
 import { MONDAY_TO_FRIDAY, type Weekday, WEEKDAY_NAMES } from "@/lib/weekday";
 
 import { copyScheduleDay } from "../data/scheduleRepository";
+import { useScheduleChange } from "../hooks/useScheduleChange";
 import { formatWeekdayList } from "../model/scheduleCopy";
 import { formatDayTotal, type WeeklySchedule } from "../model/weeklySchedule";
 import { CopyModeDialog } from "./CopyModeDialog";
@@ -31,12 +30,7 @@ export function CopyDaySheet({
   const [targetWeekdays, setTargetWeekdays] = useState<Weekday[]>([]);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const targetName = formatWeekdayList(targetWeekdays);
-  const copying = useDatabaseWrite(copyScheduleDay, {
-    onSuccess() {
-      onClose();
-      showToast(`Copied to ${targetName}`);
-    },
-  });
+  const copying = useScheduleChange(copyScheduleDay, `Copied to ${targetName}`, onClose);
 
   const otherDays = days.filter(({ weekday }) => weekday !== sourceWeekday);
   const shortcutWeekdays = MONDAY_TO_FRIDAY.filter((weekday) => weekday !== sourceWeekday);

@@ -1,11 +1,9 @@
 import { type ReactElement, useState } from "react";
 
 import { Notice } from "@/components/feedback/Notice";
-import { showToast } from "@/components/feedback/toast";
 import { Sheet } from "@/components/overlays/Sheet";
 import { Row } from "@/components/rows/Row";
 import { RowGroup } from "@/components/rows/RowGroup";
-import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import { formatDuration } from "@/lib/duration";
 import { getSaveErrorMessage } from "@/lib/errors";
 import { formatCount } from "@/lib/numberFormat";
@@ -13,6 +11,7 @@ import { StudentAvatar } from "@/modules/students/components/StudentAvatar";
 import type { Student } from "@/modules/students/model/student";
 
 import { copyScheduleWeek } from "../data/scheduleRepository";
+import { useScheduleChange } from "../hooks/useScheduleChange";
 import { isScheduleEmpty, type WeeklySchedule } from "../model/weeklySchedule";
 import { CopyModeDialog } from "./CopyModeDialog";
 
@@ -24,12 +23,7 @@ interface CopyWeekSheetProps {
 export function CopyWeekSheet({ schedule, onClose }: CopyWeekSheetProps): ReactElement {
   const targetStudentId = schedule.student.id;
   const [sourceStudent, setSourceStudent] = useState<Student | null>(null);
-  const copying = useDatabaseWrite(copyScheduleWeek, {
-    onSuccess() {
-      onClose();
-      showToast("Week copied");
-    },
-  });
+  const copying = useScheduleChange(copyScheduleWeek, "Week copied", onClose);
 
   /** Skips the dialog for an empty schedule, where both modes have the same result. */
   function selectSource(student: Student): void {

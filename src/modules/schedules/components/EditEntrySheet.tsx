@@ -2,15 +2,14 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
-import { showToast } from "@/components/feedback/toast";
 import { Sheet } from "@/components/overlays/Sheet";
-import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import { getSaveErrorMessage } from "@/lib/errors";
 import { WEEKDAY_NAMES } from "@/lib/weekday";
 import type { Subject } from "@/modules/subjects/model/subject";
 
 import { deleteScheduleItem, updateScheduleItem } from "../data/scheduleRepository";
 import type { EntryOrder } from "../hooks/useEntryOrder";
+import { useScheduleChange } from "../hooks/useScheduleChange";
 import type { ScheduleEntry } from "../model/weeklySchedule";
 import { EntryForm } from "./EntryForm";
 import { OrderField } from "./OrderField";
@@ -29,12 +28,11 @@ export function EditEntrySheet({
   onClose,
 }: EditEntrySheetProps): ReactElement {
   const weekdayName = WEEKDAY_NAMES[entry.weekday];
-  const deletion = useDatabaseWrite(deleteScheduleItem, {
-    onSuccess() {
-      onClose();
-      showToast(`${entry.subject.name} removed from ${weekdayName}`);
-    },
-  });
+  const deletion = useScheduleChange(
+    deleteScheduleItem,
+    `${entry.subject.name} removed from ${weekdayName}`,
+    onClose,
+  );
 
   return (
     <Sheet title={`${entry.subject.name} on ${weekdayName}`} onClose={onClose}>

@@ -1,11 +1,12 @@
-import { and, eq, getTableColumns, inArray } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, type SQL } from "drizzle-orm";
 
-import { insertRows } from "@/database/bulk";
+import { insertRows, isInList } from "@/database/bulk";
 import type { Reader, Transaction } from "@/database/database";
 import { scheduleItems, subjects } from "@/database/schema";
 
 import type { DayCopy, WeekCopy } from "../model/scheduleCopy";
 import {
+  type ScheduleChange,
   type ScheduleItem,
   type ScheduleItemInput,
   scheduleItemInputSchema,
@@ -58,8 +59,12 @@ export async function updateScheduleItem(
   if (updatedRows.length === 0) throw new Error(`No schedule item has id ${itemId}`);
 }
 
-export async function deleteScheduleItem(transaction: Transaction, itemId: string): Promise<void> {
-  await transaction.delete(scheduleItems).where(eq(scheduleItems.id, itemId));
+export async function deleteScheduleItem(
+  transaction: Transaction,
+  itemId: string,
+): Promise<ScheduleChange> {
+  const removedItems = await deleteItems(transaction, eq(scheduleItems.id, itemId));
+  return { addedItemIds: [], removedItems };
 }
 
 /** itemIds holds every item of one student and weekday, in the new order. */
@@ -76,37 +81,53 @@ export async function reorderScheduleItems(
 export async function copyScheduleDay(
   transaction: Transaction,
   { studentId, sourceWeekday, targetWeekdays, mode }: DayCopy,
-): Promise<void> {
+): Promise<ScheduleChange> {
   const weekdays = targetWeekdays.filter((weekday) => weekday !== sourceWeekday);
   const studentItems = await listStudentScheduleItems(transaction, studentId);
   const sourceItems = studentItems.filter(({ weekday }) => weekday === sourceWeekday);
 
-  if (mode === "replace") {
-    await transaction
-      .delete(scheduleItems)
-      .where(and(eq(scheduleItems.studentId, studentId), inArray(scheduleItems.weekday, weekdays)));
-  }
+  const isTargetItem = and(
+    eq(scheduleItems.studentId, studentId),
+    inArray(scheduleItems.weekday, weekdays),
+  );
+  const removedItems = mode === "replace" ? await deleteItems(transaction, isTargetItem) : [];
   const copies = weekdays.flatMap((weekday) => sourceItems.map((item) => ({ ...item, weekday })));
-  await appendItems(transaction, studentId, copies);
+  return { addedItemIds: await appendItems(transaction, studentId, copies), removedItems };
 }
 
 export async function copyScheduleWeek(
   transaction: Transaction,
   { sourceStudentId, targetStudentId, mode }: WeekCopy,
-): Promise<void> {
+): Promise<ScheduleChange> {
   const sourceItems = await listStudentScheduleItems(transaction, sourceStudentId);
-  if (mode === "replace") {
-    await transaction.delete(scheduleItems).where(eq(scheduleItems.studentId, targetStudentId));
-  }
-  await appendItems(transaction, targetStudentId, sourceItems);
+  const isTargetItem = eq(scheduleItems.studentId, targetStudentId);
+  const removedItems = mode === "replace" ? await deleteItems(transaction, isTargetItem) : [];
+  const addedItemIds = await appendItems(transaction, targetStudentId, sourceItems);
+  return { addedItemIds, removedItems };
 }
 
-/** Inserts each item with a new id, after the student's last item on the same weekday. */
+export async function revertScheduleChange(
+  transaction: Transaction,
+  { addedItemIds, removedItems }: ScheduleChange,
+): Promise<void> {
+  await deleteItems(transaction, isInList(scheduleItems.id, addedItemIds));
+  await insertRows(transaction, scheduleItems, removedItems);
+}
+
+/** Returns the deleted rows. */
+function deleteItems(
+  transaction: Transaction,
+  condition: SQL | undefined,
+): Promise<ScheduleItem[]> {
+  return transaction.delete(scheduleItems).where(condition).returning();
+}
+
+/** Inserts each item after the student's last item on the same weekday. Returns the new ids. */
 async function appendItems(
   transaction: Transaction,
   studentId: string,
   items: readonly Omit<ScheduleItem, "id" | "studentId" | "sortOrder">[],
-): Promise<void> {
+): Promise<string[]> {
   const storedItems = await listStudentScheduleItems(transaction, studentId);
   const lastSortOrders = new Map(storedItems.map(({ weekday, sortOrder }) => [weekday, sortOrder]));
 
@@ -117,4 +138,5 @@ async function appendItems(
     rows.push({ ...item, id: transaction.generateId(), studentId, sortOrder });
   }
   await insertRows(transaction, scheduleItems, rows);
+  return rows.map(({ id }) => id);
 }

@@ -6,6 +6,12 @@ import { isWeekday, type Weekday, WEEKDAYS } from "@/lib/weekday";
 
 export type ScheduleItem = TableRow<"scheduleItems">;
 
+/** The effect of one removal or copy, sufficient to revert it. */
+export interface ScheduleChange {
+  addedItemIds: string[];
+  removedItems: ScheduleItem[];
+}
+
 export const scheduleItemInputSchema = z.object({
   subjectId: z.string().min(1, "Choose a subject."),
   durationMinutes: durationSchema,

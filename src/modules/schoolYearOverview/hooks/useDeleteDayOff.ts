@@ -1,4 +1,5 @@
 import { showToast } from "@/components/feedback/toast";
+import { useUndoToast } from "@/components/feedback/useUndoToast";
 import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import type { AsyncAction } from "@/hooks/useAsyncAction";
 import { getSaveErrorMessage } from "@/lib/errors";
@@ -7,11 +8,11 @@ import type { DayOff } from "@/modules/schoolYears/model/dayOff";
 
 /** Deletes without confirmation, and offers Undo in a toast. */
 export function useDeleteDayOff(): AsyncAction<DayOff> {
-  const undo = useDatabaseWrite(createDaysOff, { onError: showErrorToast });
+  const showUndoToast = useUndoToast();
 
   return useDatabaseWrite((transaction, { id }: DayOff) => deleteDaysOff(transaction, [id]), {
     onSuccess(_, dayOff) {
-      showToast("Deleted", { action: { label: "Undo", onPress: () => undo.run([dayOff]) } });
+      showUndoToast("Deleted", (transaction) => createDaysOff(transaction, [dayOff]));
     },
     onError: showErrorToast,
   });
