@@ -1,4 +1,4 @@
-export type FileKind = "backup" | "csv" | "unknown";
+type FileKind = "backup" | "csv" | "unknown";
 
 /** The value of `format`, the first property of a backup file. */
 export const BACKUP_FORMAT_NAME = "hoursprout-backup";

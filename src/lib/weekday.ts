@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { z } from "zod";
 
 import { addDays, type DateRange, type LocalDate } from "./localDate";
 
@@ -21,6 +22,8 @@ export const WEEKDAY_NAMES: Record<Weekday, string> = {
 export function isWeekday(value: unknown): value is Weekday {
   return WEEKDAYS.some((weekday) => weekday === value);
 }
+
+export const weekdaySchema = z.custom<Weekday>(isWeekday);
 
 export function getWeekday(date: LocalDate): Weekday {
   const sundayBasedIndex = dayjs(date).day();

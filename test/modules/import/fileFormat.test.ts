@@ -127,7 +127,7 @@ describe("hours such as 1.15 and 0.45", () => {
   });
 
   test("are hours and minutes when answered so", async () => {
-    expect((await inspectCsv(csv, { answers: { isPointColon: true } })).durations).toEqual([
+    expect((await inspectCsv(csv, { answers: { isFractionMinutes: true } })).durations).toEqual([
       75, 30, 120,
     ]);
   });

@@ -1,7 +1,7 @@
 import {
   createSubject,
   deleteSubject,
-  getSubjectUsage,
+  loadSubjectUsage,
   listSubjects,
   setSubjectArchived,
   updateSubject,
@@ -139,7 +139,7 @@ describe("deleteSubject", () => {
   });
 });
 
-test("getSubjectUsage counts each student's schedule once", async () => {
+test("loadSubjectUsage counts each student's schedule once", async () => {
   const database = await createTestDatabase(
     createSeed({
       students: [buildStudent(), buildStudent({ name: "Ben" })],
@@ -148,7 +148,7 @@ test("getSubjectUsage counts each student's schedule once", async () => {
     }),
   );
 
-  const usage = await database.read((reader) => getSubjectUsage(reader, "math"));
+  const usage = await database.read((reader) => loadSubjectUsage(reader, "math"));
 
   expect(usage).toEqual({ logCount: 1, scheduleCount: 2 });
 });

@@ -1,9 +1,8 @@
-import { usePreventRemove } from "expo-router/react-navigation";
 import type { ReactElement } from "react";
 
 import { ProgressBar } from "@/components/content/ProgressBar";
 import { SummaryCard } from "@/components/content/SummaryCard";
-import { showToast } from "@/components/feedback/toast";
+import { useNavigationLock } from "@/components/navigation/useNavigationLock";
 import { StackScreen } from "@/components/screens/StackScreen";
 import { getSaveErrorMessage } from "@/lib/errors";
 
@@ -22,9 +21,7 @@ export function RestoreSteps({ source, onCancel }: RestoreStepsProps): ReactElem
   const { tablesWrite, preferencesWrite, progressPercent, hasSavedCopy } = useRestore(source);
 
   // The outcome is reported on this screen only.
-  usePreventRemove(tablesWrite.status === "pending", () =>
-    showToast("Please wait for the restore to finish.", { isError: true }),
-  );
+  useNavigationLock(tablesWrite.status === "pending", "restore");
 
   if (tablesWrite.status === "pending") {
     return (

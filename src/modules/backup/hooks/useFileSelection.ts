@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { ValidationError } from "@/lib/errors";
 import { BYTES_PER_MEGABYTE, MAXIMUM_BACKUP_BYTES } from "@/lib/fileTypes";
+import { yieldToEventLoop } from "@/lib/yieldToEventLoop";
 import { takeForwardedDocument } from "@/services/forwardedDocument";
 import type { DocumentPickerService, FileService, PickedDocument } from "@/services/services";
 import { useServices } from "@/services/ServicesContext";
@@ -79,8 +80,7 @@ async function loadSavedCopy(files: FileService, fileName: string): Promise<File
 }
 
 async function loadForwardedFile(forwardedDocument: PickedDocument): Promise<FileSelection> {
-  // Parsing blocks the JavaScript thread, so the loading state must render first.
-  await new Promise((resolve) => setTimeout(resolve));
+  await yieldToEventLoop();
   return parsePickedDocument(forwardedDocument);
 }
 

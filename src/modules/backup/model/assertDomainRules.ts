@@ -2,6 +2,7 @@ import { MAXIMUM_DAILY_MINUTES } from "@/database/schema";
 import type { Dataset } from "@/database/tables";
 import { groupBy } from "@/lib/collections";
 import { formatDate } from "@/lib/dateFormat";
+import { isRangeOrdered, sortByStartDate } from "@/lib/dateOrder";
 import { intersectRanges, type LocalDate } from "@/lib/localDate";
 import { schoolYearInputSchema } from "@/modules/schoolYears/model/schoolYear";
 
@@ -30,9 +31,7 @@ function assertSingleActiveYear(schoolYears: Dataset["schoolYears"]): void {
 }
 
 function assertYearRanges(schoolYears: Dataset["schoolYears"]): void {
-  const sortedYears = [...schoolYears].sort((first, second) =>
-    first.startDate < second.startDate ? -1 : 1,
-  );
+  const sortedYears = sortByStartDate(schoolYears);
   for (const [index, year] of sortedYears.entries()) {
     if (year.endDate <= year.startDate) {
       throw createCorruptBackupError(
@@ -57,7 +56,7 @@ function assertYearRanges(schoolYears: Dataset["schoolYears"]): void {
 }
 
 function assertDateOrder(tables: Dataset, tableName: "quarters" | "daysOff"): void {
-  const rowIndex = tables[tableName].findIndex(({ startDate, endDate }) => endDate < startDate);
+  const rowIndex = tables[tableName].findIndex((range) => !isRangeOrdered(range));
   if (rowIndex === -1) return;
   throw createCorruptBackupError(
     `tables.${tableName}[${rowIndex}] has endDate < startDate`,

@@ -1,22 +1,17 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { SummaryCard } from "@/components/content/SummaryCard";
 import { Button } from "@/components/controls/Button";
 import { FileShareNotice } from "@/components/feedback/FileShareNotice";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryContent } from "@/components/feedback/QueryContent";
 import { Dialog } from "@/components/overlays/Dialog";
-import { Row } from "@/components/rows/Row";
-import { RowGroup } from "@/components/rows/RowGroup";
 import { StackScreen } from "@/components/screens/StackScreen";
 import { getSaveErrorMessage } from "@/lib/errors";
 
-import { BackupStatusCard } from "../components/BackupStatusCard";
-import { RecordSummaryRows } from "../components/RecordSummaryRows";
+import { BackupOverview } from "../components/BackupOverview";
 import { useBackupShare } from "../hooks/useBackupShare";
 import { useRecordSummary } from "../hooks/useRecordSummary";
-import { hasRecords, type RecordSummary } from "../model/recordSummary";
+import { hasRecords } from "../model/recordSummary";
 
 export function BackupScreen(): ReactElement {
   const summaryQuery = useRecordSummary();
@@ -59,32 +54,5 @@ export function BackupScreen(): ReactElement {
         />
       )}
     </StackScreen>
-  );
-}
-
-function BackupOverview({ summary }: { summary: RecordSummary }): ReactElement {
-  return (
-    <>
-      {hasRecords(summary) ? (
-        <>
-          <BackupStatusCard />
-          <RecordSummaryRows label="A new backup will hold" summary={summary} />
-        </>
-      ) : (
-        <SummaryCard
-          icon="shield-outline"
-          headline="Nothing to back up"
-          description="Once you add your records, you can save them all in one file."
-        />
-      )}
-      <RowGroup label="Restore">
-        <Row
-          icon="refresh"
-          title="Restore from a backup"
-          subtitle="Bring records back, or to a new phone"
-          onPress={() => router.navigate("/backup/restore")}
-        />
-      </RowGroup>
-    </>
   );
 }

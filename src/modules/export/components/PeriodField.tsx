@@ -4,6 +4,7 @@ import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
 import { DateRangeField } from "@/components/forms/DateRangeField";
 import { Field } from "@/components/forms/Field";
+import { DATE_ORDER_ERROR_MESSAGE, isRangeOrdered } from "@/lib/dateOrder";
 import type { DateRange } from "@/lib/localDate";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 
@@ -23,8 +24,6 @@ export function PeriodField({
   range,
   onChange,
 }: PeriodFieldProps): ReactElement {
-  const isReversed = range.endDate < range.startDate;
-
   return (
     <>
       <Field label="Dates">
@@ -57,7 +56,7 @@ export function PeriodField({
       {choice.kind === "customRange" && (
         <DateRangeField
           value={range}
-          errorMessage={isReversed ? "The end date can't be before the start date." : undefined}
+          errorMessage={isRangeOrdered(range) ? undefined : DATE_ORDER_ERROR_MESSAGE}
           onChange={(customRange) => onChange({ kind: "customRange", range: customRange })}
         />
       )}

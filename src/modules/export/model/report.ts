@@ -43,7 +43,7 @@ export interface Report extends ReportContext {
   studentReports: StudentReport[];
 }
 
-export interface AttendanceDay extends DailyTotal {
+export interface ReportDay extends DailyTotal {
   isSchoolDay: boolean;
 }
 
@@ -55,7 +55,7 @@ export interface AttendanceTotals {
 /** The figures of one student over range. */
 export interface RangeTotals extends AttendanceTotals {
   range: DateRange;
-  days: AttendanceDay[];
+  days: ReportDay[];
   subjectTotals: SubjectTotal[];
 }
 
@@ -91,14 +91,14 @@ export function getYearToDateRange(enclosingYear: SchoolYear, range: DateRange):
 export function markSchoolDays(
   dailyTotals: readonly DailyTotal[],
   schoolYears: readonly SchoolYear[],
-): AttendanceDay[] {
+): ReportDay[] {
   return dailyTotals.map((day) => {
     const minimumDayMinutes = findYearContaining(schoolYears, day.date)?.minimumDayMinutes ?? null;
     return { ...day, isSchoolDay: isSchoolDay(day.totalMinutes, minimumDayMinutes) };
   });
 }
 
-export function sumAttendance(days: readonly AttendanceDay[]): AttendanceTotals {
+export function sumAttendance(days: readonly ReportDay[]): AttendanceTotals {
   return {
     totalMinutes: sumBy(days, (day) => day.totalMinutes),
     schoolDayCount: days.filter((day) => day.isSchoolDay).length,
@@ -108,7 +108,7 @@ export function sumAttendance(days: readonly AttendanceDay[]): AttendanceTotals 
 /** Every month of range with its days. Omits empty months when they would not fit one page. */
 export function groupDaysByMonth(
   range: DateRange,
-  days: readonly AttendanceDay[],
+  days: readonly ReportDay[],
 ): Pick<RangeTotals, "range" | "days">[] {
   const daysByMonth = groupBy(days, ({ date }) => getMonthKey(date));
   const months = splitIntoMonths(range).map((month) => ({

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { showToast } from "@/components/feedback/toast";
 import { useSaveForm } from "@/components/forms/useSaveForm";
 import { FormScreen } from "@/components/screens/FormScreen";
+import { omitArchived } from "@/lib/omitArchived";
 import { StudentSelector } from "@/modules/students/components/StudentSelector";
 
 import { replaceGoals } from "../data/goalRepository";
@@ -44,9 +45,7 @@ export function GoalsForm({
     save: (transaction, yearGoals) => replaceGoals(transaction, schoolYear.id, yearGoals),
     onSaved: () => showToast("Goals saved"),
   });
-  const selectableStudents = students.filter(
-    ({ id, isArchived }) => !isArchived || id === initialStudentId,
-  );
+  const selectableStudents = omitArchived(students, initialStudentId);
 
   function submitForm(): void {
     // The error may belong to a student whose inputs are hidden.

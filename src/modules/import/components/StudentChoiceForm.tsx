@@ -7,6 +7,7 @@ import { ChipGroup } from "@/components/controls/ChipGroup";
 import { ControlledTextField } from "@/components/forms/ControlledTextField";
 import { Field } from "@/components/forms/Field";
 import { SheetForm } from "@/components/forms/SheetForm";
+import { omitArchived } from "@/lib/omitArchived";
 import { GradeField } from "@/modules/students/components/GradeField";
 import {
   type Student,
@@ -38,7 +39,7 @@ export function StudentChoiceForm({
   });
   const { field, fieldState } = useController({ control, name: "gradeLevel" });
   const { isDirty } = useFormState({ control });
-  const activeStudents = existingStudents.filter(({ isArchived }) => !isArchived);
+  const activeStudents = omitArchived(existingStudents);
 
   return (
     <SheetForm

@@ -7,6 +7,7 @@ import { ChipGroup } from "@/components/controls/ChipGroup";
 import { ControlledTextField } from "@/components/forms/ControlledTextField";
 import { Field } from "@/components/forms/Field";
 import { SheetForm } from "@/components/forms/SheetForm";
+import { omitArchived } from "@/lib/omitArchived";
 import type { Subject } from "@/modules/subjects/model/subject";
 
 import { type SubjectChoice, subjectChoiceSchema } from "../model/importChoices";
@@ -35,7 +36,7 @@ export function SubjectChoiceForm({
   });
   const { field } = useController({ control, name: "typeName" });
   const { isDirty } = useFormState({ control });
-  const activeSubjects = existingSubjects.filter(({ isArchived }) => !isArchived);
+  const activeSubjects = omitArchived(existingSubjects);
 
   return (
     <SheetForm

@@ -1,7 +1,7 @@
-import { usePreventRemove } from "expo-router/react-navigation";
 import { useState } from "react";
 
 import { showToast } from "@/components/feedback/toast";
+import { useNavigationLock } from "@/components/navigation/useNavigationLock";
 import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import { useToday } from "@/hooks/TodayProvider";
 import type { AsyncAction } from "@/hooks/useAsyncAction";
@@ -48,9 +48,7 @@ export function useImport(table: Table, choices: ImportChoices): ImportState {
   });
 
   // Leaving would finish the import unseen, with no way to undo it.
-  usePreventRemove(write.status === "pending", () =>
-    showToast("Please wait for the import to finish", { isError: true }),
-  );
+  useNavigationLock(write.status === "pending", "import");
 
   return { write, undo, progressPercent, result };
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { MAXIMUM_BACKUP_BYTES } from "@/lib/fileTypes";
+import { yieldToEventLoop } from "@/lib/yieldToEventLoop";
 import { takeForwardedDocument } from "@/services/forwardedDocument";
 import type { DocumentPickResult, PickedDocument } from "@/services/services";
 import { useServices } from "@/services/ServicesContext";
@@ -44,8 +45,7 @@ export function useSpreadsheetPicker(): SpreadsheetPicker {
 
     const { name, bytes } = pickResult.document;
     setState({ status: "reading", fileName: name });
-    // Parsing blocks the JavaScript thread, so the reading state has to render first.
-    await new Promise((resolve) => setTimeout(resolve, 1));
+    await yieldToEventLoop();
     const result = readSpreadsheet(bytes);
     setState(
       "table" in result

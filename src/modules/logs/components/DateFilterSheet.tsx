@@ -7,6 +7,7 @@ import { DateRangeField } from "@/components/forms/DateRangeField";
 import { Sheet } from "@/components/overlays/Sheet";
 import { SheetFooter } from "@/components/overlays/SheetBody";
 import { useToday } from "@/hooks/TodayProvider";
+import { DATE_ORDER_ERROR_MESSAGE, isRangeOrdered } from "@/lib/dateOrder";
 import type { DateRange } from "@/lib/localDate";
 import { usePreference } from "@/modules/preferences/hooks/usePreferences";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
@@ -30,7 +31,7 @@ export function DateFilterSheet({
   const today = useToday();
   const weekStart = usePreference("weekStart");
   const [customRange, setCustomRange] = useState(dateRange ?? { startDate: today, endDate: today });
-  const isOrderValid = customRange.startDate <= customRange.endDate;
+  const isOrderValid = isRangeOrdered(customRange);
 
   return (
     <Sheet title="Dates" onClose={onClose}>
@@ -55,7 +56,7 @@ export function DateFilterSheet({
       </ChipGroup>
       <DateRangeField
         value={customRange}
-        errorMessage={isOrderValid ? undefined : "The end date can't be before the start date."}
+        errorMessage={isOrderValid ? undefined : DATE_ORDER_ERROR_MESSAGE}
         onChange={setCustomRange}
       />
       <SheetFooter>

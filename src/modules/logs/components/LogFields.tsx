@@ -3,6 +3,7 @@ import { type Control, useController } from "react-hook-form";
 
 import { DurationField } from "@/components/forms/DurationField";
 import { SwitchField } from "@/components/forms/SwitchField";
+import { omitArchived } from "@/lib/omitArchived";
 import { usePreference } from "@/modules/preferences/hooks/usePreferences";
 import { findYearContaining } from "@/modules/schoolYears/model/schoolYear";
 import { SubjectField } from "@/modules/subjects/components/SubjectField";
@@ -10,7 +11,7 @@ import { SubjectField } from "@/modules/subjects/components/SubjectField";
 import type { ActivityLog } from "../model/activityLog";
 import { OUTSIDE_YEARS_HINT } from "../model/logDate";
 import type { LogFormOutput, LogFormValues } from "../model/logForm";
-import { listSelectableRecords, type LogOptions } from "../model/logOptions";
+import type { LogOptions } from "../model/logOptions";
 import { LogDateField } from "./LogDateField";
 import { NoteField } from "./NoteField";
 import { StudentsField } from "./StudentsField";
@@ -36,14 +37,14 @@ export function LogFields({ control, options, editedLog }: LogFieldsProps): Reac
   return (
     <>
       <StudentsField
-        students={listSelectableRecords(options.students, editedLog?.studentId)}
+        students={omitArchived(options.students, editedLog?.studentId)}
         studentIds={students.field.value}
         isMultiSelect={!editedLog}
         errorMessage={students.fieldState.error?.message}
         onChange={students.field.onChange}
       />
       <SubjectField
-        subjects={listSelectableRecords(options.subjects, editedLog?.subjectId)}
+        subjects={omitArchived(options.subjects, editedLog?.subjectId)}
         subjectId={subject.field.value}
         errorMessage={subject.fieldState.error?.message}
         onChange={subject.field.onChange}

@@ -1,6 +1,7 @@
 import type { Reader, Transaction } from "@/database/database";
 import { ValidationError } from "@/lib/errors";
 import type { DateRange, LocalDate } from "@/lib/localDate";
+import { omitArchived } from "@/lib/omitArchived";
 import { listActiveScheduleItems } from "@/modules/schedules/data/scheduleRepository";
 import { listScheduledWeekdays, type ScheduleItem } from "@/modules/schedules/model/scheduleItem";
 import { createDaysOff, listDaysOff } from "@/modules/schoolYears/data/dayOffRepository";
@@ -56,7 +57,7 @@ export async function loadBackfill(
   { period, studentId }: BackfillFilter,
   today: LocalDate,
 ): Promise<Backfill | null> {
-  const students = (await listStudents(reader)).filter(({ isArchived }) => !isArchived);
+  const students = omitArchived(await listStudents(reader));
   const studentIds = students
     .map(({ id }) => id)
     .filter((id) => studentId === null || id === studentId);

@@ -13,7 +13,7 @@ export interface HistoryFilters {
   searchText: string;
 }
 
-export interface DatePreset {
+interface DatePreset {
   id: string;
   name: string;
   range: DateRange;

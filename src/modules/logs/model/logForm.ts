@@ -2,14 +2,16 @@ import { z } from "zod";
 
 import { durationSchema } from "@/lib/duration";
 import { type LocalDate, localDateSchema } from "@/lib/localDate";
+import { omitArchived } from "@/lib/omitArchived";
+import { subjectIdSchema } from "@/modules/subjects/model/subject";
 
 import { type ActivityLog, type LogInput, noteSchema } from "./activityLog";
-import { listSelectableRecords, type LogOptions } from "./logOptions";
+import type { LogOptions } from "./logOptions";
 
 export const logFormSchema = z.object({
   // The pipe lets the input type be empty while the output type has a first element.
   studentIds: z.array(z.string()).pipe(z.array(z.string()).nonempty("Choose a student.")),
-  subjectId: z.string().min(1, "Choose a subject."),
+  subjectId: subjectIdSchema,
   durationMinutes: durationSchema,
   date: localDateSchema,
   note: noteSchema,
@@ -25,14 +27,14 @@ export function buildNewLogValues(
   preferredStudentIds: readonly (string | null | undefined)[],
   date: LocalDate,
 ): LogFormValues {
-  const students = listSelectableRecords(options.students);
+  const students = omitArchived(options.students);
   const studentId =
     preferredStudentIds.find((preferredId) => students.some(({ id }) => id === preferredId)) ??
     getOnlyId(students);
 
   return {
     studentIds: studentId ? [studentId] : [],
-    subjectId: getOnlyId(listSelectableRecords(options.subjects)) ?? "",
+    subjectId: getOnlyId(omitArchived(options.subjects)) ?? "",
     durationMinutes: 0,
     date,
     note: "",

@@ -9,11 +9,3 @@ export interface LogOptions {
   subjectTypes: SubjectType[];
   schoolYears: SchoolYear[];
 }
-
-/** Omits archived records, except the one with id currentId, which an existing log references. */
-export function listSelectableRecords<T extends { id: string; isArchived: boolean }>(
-  records: readonly T[],
-  currentId?: string,
-): T[] {
-  return records.filter(({ id, isArchived }) => !isArchived || id === currentId);
-}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 
-import { goBack } from "@/components/navigation/goBack";
+import { useGoBackOnDeletion } from "@/components/navigation/useGoBackOnDeletion";
 import { QueryScreen } from "@/components/screens/QueryScreen";
 import { Screen } from "@/components/screens/Screen";
 
@@ -13,17 +13,12 @@ const TITLE = "Edit Log";
 export function EditLogScreen(): ReactElement {
   const { logId } = useLocalSearchParams<{ logId: string }>();
   const logQuery = useLogWithOptions(logId);
-  // Not state of the form, which unmounts as soon as the reload finds no log.
-  const [isDeleted, setIsDeleted] = useState(false);
-
-  useEffect(() => {
-    if (isDeleted) goBack();
-  }, [isDeleted]);
+  const { isDeleted, markDeleted } = useGoBackOnDeletion();
 
   if (isDeleted) return <Screen />;
   return (
     <QueryScreen title={TITLE} recordName="log" query={logQuery} isForm>
-      {(data) => <EditLogForm title={TITLE} {...data} onDeleted={() => setIsDeleted(true)} />}
+      {(data) => <EditLogForm title={TITLE} {...data} onDeleted={markDeleted} />}
     </QueryScreen>
   );
 }

@@ -5,13 +5,14 @@ import { EmptyState, type EmptyStateProps } from "@/components/feedback/EmptySta
 import { QueryScreen } from "@/components/screens/QueryScreen";
 import { StackScreen } from "@/components/screens/StackScreen";
 import { useToday } from "@/hooks/TodayProvider";
+import { omitArchived } from "@/lib/omitArchived";
 import { useSelectedStudentStore } from "@/modules/students/store/selectedStudentStore";
 
 import { NewLogForm } from "../components/NewLogForm";
 import { useLogOptions } from "../hooks/useLogOptions";
 import { parseLogDateParam } from "../model/logDate";
 import { buildNewLogValues } from "../model/logForm";
-import { listSelectableRecords, type LogOptions } from "../model/logOptions";
+import type { LogOptions } from "../model/logOptions";
 
 const TITLE = "Log Activity";
 
@@ -48,7 +49,7 @@ export function LogActivityScreen(): ReactElement {
 
 /** Returns null once there is a student and a subject to choose. */
 function getSetupPrompt({ students, subjects }: LogOptions): EmptyStateProps | null {
-  if (listSelectableRecords(students).length === 0) {
+  if (omitArchived(students).length === 0) {
     return {
       icon: "people",
       title: "Who's learning?",
@@ -59,7 +60,7 @@ function getSetupPrompt({ students, subjects }: LogOptions): EmptyStateProps | n
       action: { label: "Add a student", onPress: () => router.navigate("/students/new") },
     };
   }
-  if (listSelectableRecords(subjects).length === 0) {
+  if (omitArchived(subjects).length === 0) {
     return {
       icon: "book",
       title: "What are you studying?",

@@ -2,9 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Notice } from "@/components/feedback/Notice";
-import { showToast } from "@/components/feedback/toast";
+import { showSaveErrorToast } from "@/components/feedback/showSaveErrorToast";
 import { useToday } from "@/hooks/TodayProvider";
-import { getSaveErrorMessage } from "@/lib/errors";
 
 import { usePreference, useUpdatePreferences } from "../hooks/usePreferences";
 import { isBackupReminderDue } from "../model/backupReminder";
@@ -20,7 +19,7 @@ export function BackupReminderNotice(): ReactElement | null {
     try {
       updatePreferences({ backupReminderDismissalDate: today });
     } catch (error) {
-      showToast(getSaveErrorMessage(error), { isError: true });
+      showSaveErrorToast(error);
     }
   }
 

@@ -3,10 +3,10 @@ import { z } from "zod";
 import { durationSchema } from "@/lib/duration";
 import { localDateSchema } from "@/lib/localDate";
 import { MAXIMUM_NAME_LENGTH } from "@/lib/names";
-import { isWeekday, type Weekday } from "@/lib/weekday";
+import { weekdaySchema } from "@/lib/weekday";
 import { APPEARANCES } from "@/theme/palettes";
 
-export const MAXIMUM_PRESET_COUNT = 8;
+const MAXIMUM_PRESET_COUNT = 8;
 
 export const presetMinutesSchema = z
   .array(durationSchema)
@@ -17,7 +17,7 @@ export const presetMinutesSchema = z
 
 export const preferencesSchema = z.object({
   presetMinutes: presetMinutesSchema,
-  weekStart: z.custom<Weekday>(isWeekday),
+  weekStart: weekdaySchema,
   appearance: z.enum(APPEARANCES),
   schoolName: z.string().max(MAXIMUM_NAME_LENGTH),
   parentName: z.string().max(MAXIMUM_NAME_LENGTH),

@@ -6,6 +6,7 @@ import { SheetForm } from "@/components/forms/SheetForm";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { useSaveForm } from "@/components/forms/useSaveForm";
 import type { Transaction } from "@/database/database";
+import { omitArchived } from "@/lib/omitArchived";
 import type { Weekday } from "@/lib/weekday";
 import { usePreference } from "@/modules/preferences/hooks/usePreferences";
 import { SubjectField } from "@/modules/subjects/components/SubjectField";
@@ -52,7 +53,7 @@ export function EntryForm({
   return (
     <SheetForm {...status}>
       <SubjectField
-        subjects={subjects.filter(({ id, isArchived }) => !isArchived || id === entry?.subjectId)}
+        subjects={omitArchived(subjects, entry?.subjectId)}
         subjectId={subject.field.value}
         errorMessage={subject.fieldState.error?.message}
         onChange={subject.field.onChange}

@@ -1,6 +1,7 @@
 import type { Reader } from "@/database/database";
 import { indexById, sumBy } from "@/lib/collections";
 import { getRequiredValue } from "@/lib/getRequiredValue";
+import { omitArchived } from "@/lib/omitArchived";
 import { listWeekdays, type Weekday } from "@/lib/weekday";
 import { listStudents } from "@/modules/students/data/studentRepository";
 import type { Student } from "@/modules/students/model/student";
@@ -30,7 +31,7 @@ export async function loadWeeklySchedule(
     entries: entries.filter((entry) => entry.weekday === weekday),
   }));
 
-  const otherStudents = students.filter(({ id, isArchived }) => id !== studentId && !isArchived);
+  const otherStudents = omitArchived(students).filter(({ id }) => id !== studentId);
   return { student, days, subjects, copySources: await listCopySources(reader, otherStudents) };
 }
 

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
-import { showToast } from "@/components/feedback/toast";
+import { showSaveErrorToast } from "@/components/feedback/showSaveErrorToast";
 import { useDatabaseWrite } from "@/database/useDatabaseWrite";
-import { getSaveErrorMessage } from "@/lib/errors";
 
 import { reorderScheduleItems } from "../data/scheduleRepository";
 import { type ScheduleEntry, swapWithNeighbor } from "../model/weeklySchedule";
@@ -32,7 +31,7 @@ export function useEntryOrder(storedEntries: ScheduleEntry[]): EntryOrder {
   const reordering = useDatabaseWrite(reorderScheduleItems, {
     onError(error) {
       setOptimisticOrder(null);
-      showToast(getSaveErrorMessage(error), { isError: true });
+      showSaveErrorToast(error);
     },
   });
 

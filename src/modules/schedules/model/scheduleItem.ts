@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import type { TableRow } from "@/database/tables";
 import { durationSchema } from "@/lib/duration";
-import { isWeekday, type Weekday, WEEKDAYS } from "@/lib/weekday";
+import { type Weekday, WEEKDAYS, weekdaySchema } from "@/lib/weekday";
+import { subjectIdSchema } from "@/modules/subjects/model/subject";
 
 export type ScheduleItem = TableRow<"scheduleItems">;
 
@@ -13,7 +14,7 @@ export interface ScheduleChange {
 }
 
 export const scheduleItemInputSchema = z.object({
-  subjectId: z.string().min(1, "Choose a subject."),
+  subjectId: subjectIdSchema,
   durationMinutes: durationSchema,
   isAway: z.boolean(),
 });
@@ -21,7 +22,7 @@ export type ScheduleItemInput = z.infer<typeof scheduleItemInputSchema>;
 
 /** Describes one item for each of weekdays. */
 export const weekdayItemsInputSchema = scheduleItemInputSchema.extend({
-  weekdays: z.array(z.custom<Weekday>(isWeekday)).min(1, "Choose at least one day."),
+  weekdays: z.array(weekdaySchema).min(1, "Choose at least one day."),
 });
 export type WeekdayItemsInput = z.infer<typeof weekdayItemsInputSchema>;
 

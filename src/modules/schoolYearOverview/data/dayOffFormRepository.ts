@@ -1,4 +1,5 @@
 import type { Reader } from "@/database/database";
+import { omitArchived } from "@/lib/omitArchived";
 import type { DayOff } from "@/modules/schoolYears/model/dayOff";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 import type { Student } from "@/modules/students/model/student";
@@ -23,8 +24,6 @@ export async function loadDayOffFormData(
   const dayOff = detail?.daysOff.find(({ id }) => id === dayOffId) ?? null;
   if (!detail || (dayOffId !== null && !dayOff)) return null;
 
-  const selectableStudents = detail.students.filter(
-    ({ id, isArchived }) => !isArchived || id === dayOff?.studentId,
-  );
+  const selectableStudents = omitArchived(detail.students, dayOff?.studentId);
   return { schoolYear: detail.schoolYear, dayOff, selectableStudents };
 }

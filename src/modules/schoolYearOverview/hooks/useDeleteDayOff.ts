@@ -1,8 +1,7 @@
-import { showToast } from "@/components/feedback/toast";
+import { showSaveErrorToast } from "@/components/feedback/showSaveErrorToast";
 import { useUndoToast } from "@/components/feedback/useUndoToast";
 import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import type { AsyncAction } from "@/hooks/useAsyncAction";
-import { getSaveErrorMessage } from "@/lib/errors";
 import { createDaysOff, deleteDaysOff } from "@/modules/schoolYears/data/dayOffRepository";
 import type { DayOff } from "@/modules/schoolYears/model/dayOff";
 
@@ -14,10 +13,6 @@ export function useDeleteDayOff(): AsyncAction<DayOff> {
     onSuccess(_, dayOff) {
       showUndoToast("Deleted", (transaction) => createDaysOff(transaction, [dayOff]));
     },
-    onError: showErrorToast,
+    onError: showSaveErrorToast,
   });
-}
-
-function showErrorToast(error: unknown): void {
-  showToast(getSaveErrorMessage(error), { isError: true });
 }

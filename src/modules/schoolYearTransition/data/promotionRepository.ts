@@ -17,7 +17,7 @@ import {
 import { listPromotionCandidates, type Promotion } from "../model/promotion";
 
 /** Returns null unless the active year still offers its promotion. */
-export async function findPendingPromotion(
+export async function loadPendingPromotion(
   reader: Reader,
   today: LocalDate,
 ): Promise<Promotion | null> {
@@ -38,7 +38,7 @@ export async function applyPromotion(
   transaction: Transaction,
   studentIds: readonly string[],
 ): Promise<void> {
-  const promotion = await findPendingPromotion(transaction, getToday());
+  const promotion = await loadPendingPromotion(transaction, getToday());
   if (!promotion) {
     throw new ValidationError("The active school year has no pending promotion", {
       userMessage: "Grades for this year are already set.",

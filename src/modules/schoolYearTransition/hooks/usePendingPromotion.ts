@@ -4,14 +4,14 @@ import type { QueryState } from "@/components/feedback/QueryContent";
 import { useDatabaseQuery } from "@/database/useDatabaseQuery";
 import { useToday } from "@/hooks/TodayProvider";
 
-import { findPendingPromotion } from "../data/promotionRepository";
+import { loadPendingPromotion } from "../data/promotionRepository";
 import type { Promotion } from "../model/promotion";
 
 /** Keeps the first promotion that loads, so the reload after a save cannot unmount the form. */
 export function usePendingPromotion(): QueryState<Promotion | null> {
   const today = useToday();
   const { data, isError, refetch } = useDatabaseQuery(["pendingPromotion", today], (reader) =>
-    findPendingPromotion(reader, today),
+    loadPendingPromotion(reader, today),
   );
   const [initialPromotion, setInitialPromotion] = useState(data);
   if (data && !initialPromotion) setInitialPromotion(data);

@@ -5,7 +5,7 @@ import type { Student } from "@/modules/students/model/student";
 import { findStoredGrade, type StudentGrade } from "@/modules/students/model/studentGrade";
 
 /** The next grade, or "archive" after grade 12. */
-export type PromotionOutcome = GradeLevel | "archive";
+type PromotionOutcome = GradeLevel | "archive";
 
 export interface PromotionCandidate {
   student: Student;

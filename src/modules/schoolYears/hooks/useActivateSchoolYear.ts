@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 
+import { showSaveErrorToast } from "@/components/feedback/showSaveErrorToast";
 import { showToast } from "@/components/feedback/toast";
 import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import { useToday } from "@/hooks/TodayProvider";
 import type { AsyncAction } from "@/hooks/useAsyncAction";
-import { getSaveErrorMessage } from "@/lib/errors";
 
 import { activateSchoolYear } from "../data/schoolYearRepository";
 import { canOfferPromotion, type SchoolYear } from "../model/schoolYear";
@@ -20,7 +20,7 @@ export function useActivateSchoolYear(): AsyncAction<SchoolYear> {
         if (canOfferPromotion(schoolYear, today)) router.navigate("/school-years/promotion");
         else showToast(`${schoolYear.name} is now active`);
       },
-      onError: (error) => showToast(getSaveErrorMessage(error), { isError: true }),
+      onError: showSaveErrorToast,
     },
   );
 }

@@ -1,3 +1,4 @@
+import { sortByStartDate } from "@/lib/dateOrder";
 import type { DateRange, LocalDate } from "@/lib/localDate";
 
 /** The latest of years that starts before date. */
@@ -14,8 +15,4 @@ export function findNextYear<Year extends DateRange>(
   date: LocalDate,
 ): Year | null {
   return sortByStartDate(years).find(({ startDate }) => startDate > date) ?? null;
-}
-
-function sortByStartDate<Year extends DateRange>(years: readonly Year[]): Year[] {
-  return [...years].sort((first, second) => (first.startDate < second.startDate ? -1 : 1));
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { TableRow } from "@/database/tables";
+import { DATE_ORDER_ERROR_MESSAGE, isRangeOrdered } from "@/lib/dateOrder";
 import { type DateRange, isInRange, type LocalDate, localDateSchema } from "@/lib/localDate";
 import { nameSchema } from "@/lib/names";
 
@@ -17,10 +18,7 @@ export const dayOffInputSchema = z
     startDate: localDateSchema,
     endDate: localDateSchema,
   })
-  .refine(({ startDate, endDate }) => endDate >= startDate, {
-    path: ["endDate"],
-    message: "The end date can't be before the start date.",
-  });
+  .refine(isRangeOrdered, { path: ["endDate"], message: DATE_ORDER_ERROR_MESSAGE });
 
 export function isWithinYear({ startDate, endDate }: DateRange, schoolYear: DateRange): boolean {
   return isInRange(startDate, schoolYear) && isInRange(endDate, schoolYear);

@@ -1,4 +1,5 @@
 import type { Reader } from "@/database/database";
+import { omitArchived } from "@/lib/omitArchived";
 import { listSchoolYears } from "@/modules/schoolYears/data/schoolYearRepository";
 import { findActiveYear } from "@/modules/schoolYears/model/schoolYear";
 import { listSubjects } from "@/modules/subjects/data/subjectRepository";
@@ -12,7 +13,7 @@ export async function loadSettingsSummary(reader: Reader): Promise<SettingsSumma
   const subjects = await listSubjects(reader);
   const activeYear = findActiveYear(await listSchoolYears(reader));
   return {
-    subjectCount: subjects.filter((subject) => !subject.isArchived).length,
+    subjectCount: omitArchived(subjects).length,
     activeYearName: activeYear?.name ?? null,
   };
 }

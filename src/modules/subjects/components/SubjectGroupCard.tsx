@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/content/Text";
 import { IconButton } from "@/components/controls/IconButton";
 import { RowGroup } from "@/components/rows/RowGroup";
+import { omitArchived } from "@/lib/omitArchived";
 import { spacing } from "@/theme/tokens";
 
 import type { SubjectGroup } from "../model/subjectCatalog";
@@ -42,11 +43,9 @@ export function SubjectGroupCard({ group, onEditType }: SubjectGroupCardProps): 
           onPress={() => router.navigate({ pathname: "/subjects/new", params: { typeId } })}
         />
       </View>
-      {group.subjects
-        .filter(({ isArchived }) => !isArchived)
-        .map((subject) => (
-          <SubjectRow key={subject.id} subject={subject} />
-        ))}
+      {omitArchived(group.subjects).map((subject) => (
+        <SubjectRow key={subject.id} subject={subject} />
+      ))}
     </RowGroup>
   );
 }

@@ -1,8 +1,8 @@
 import type { Reader } from "@/database/database";
 
 import type { SubjectCatalog, SubjectDetail, SubjectGroup } from "../model/subjectCatalog";
-import { getSubjectUsage, listSubjects } from "./subjectRepository";
-import { getSubjectTypeUsage, listSubjectTypes } from "./subjectTypeRepository";
+import { loadSubjectUsage, listSubjects } from "./subjectRepository";
+import { loadSubjectTypeUsage, listSubjectTypes } from "./subjectTypeRepository";
 
 export async function loadSubjectCatalog(reader: Reader): Promise<SubjectCatalog> {
   return { subjects: await listSubjects(reader), subjectTypes: await listSubjectTypes(reader) };
@@ -15,7 +15,7 @@ export async function loadSubjectDetail(
   const { subjects, subjectTypes } = await loadSubjectCatalog(reader);
   const subject = subjects.find(({ id }) => id === subjectId);
   if (!subject) return null;
-  return { subject, subjectTypes, usage: await getSubjectUsage(reader, subjectId) };
+  return { subject, subjectTypes, usage: await loadSubjectUsage(reader, subjectId) };
 }
 
 /** One group per type, in sortOrder. */
@@ -26,7 +26,7 @@ export async function listSubjectGroups(reader: Reader): Promise<SubjectGroup[]>
     groups.push({
       subjectType,
       subjects: subjects.filter(({ typeId }) => typeId === subjectType.id),
-      usage: await getSubjectTypeUsage(reader, subjectType.id),
+      usage: await loadSubjectTypeUsage(reader, subjectType.id),
     });
   }
   return groups;

@@ -25,7 +25,7 @@ export async function listSubjects(reader: Reader): Promise<Subject[]> {
   return sortByName(addDisplayNames(rows));
 }
 
-export async function getSubjectUsage(reader: Reader, subjectId: string): Promise<SubjectUsage> {
+export async function loadSubjectUsage(reader: Reader, subjectId: string): Promise<SubjectUsage> {
   const logCount = await reader.$count(activityLogs, eq(activityLogs.subjectId, subjectId));
   const scheduledStudents = await reader
     .selectDistinct({ studentId: scheduleItems.studentId })
@@ -74,7 +74,7 @@ export async function setSubjectArchived(
 
 /** Rejects a subject that has logs. Cascades to its schedule items. */
 export async function deleteSubject(transaction: Transaction, subjectId: string): Promise<void> {
-  const usage = await getSubjectUsage(transaction, subjectId);
+  const usage = await loadSubjectUsage(transaction, subjectId);
   if (!canDeleteSubject(usage)) {
     throw new ValidationError(`Subject ${subjectId} is referenced by ${usage.logCount} logs`, {
       userMessage: describeSubjectDeletion(usage),

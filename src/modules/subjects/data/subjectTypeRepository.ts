@@ -15,7 +15,7 @@ export function listSubjectTypes(reader: Reader): Promise<SubjectType[]> {
   return reader.select().from(subjectTypes).orderBy(subjectTypes.sortOrder);
 }
 
-export async function getSubjectTypeUsage(
+export async function loadSubjectTypeUsage(
   reader: Reader,
   typeId: string,
 ): Promise<SubjectTypeUsage> {
@@ -61,7 +61,7 @@ export async function updateSubjectType(
 
 /** Rejects a type that has subjects, archived or not. Cascades to its goals. */
 export async function deleteSubjectType(transaction: Transaction, typeId: string): Promise<void> {
-  const usage = await getSubjectTypeUsage(transaction, typeId);
+  const usage = await loadSubjectTypeUsage(transaction, typeId);
   if (!canDeleteType(usage)) {
     throw new ValidationError(`Type ${typeId} is referenced by ${usage.subjectCount} subjects`, {
       userMessage: describeTypeDeletion(usage),

@@ -16,6 +16,9 @@ export interface Subject extends TableRow<"subjects"> {
 export const subjectTypeInputSchema = z.object({ name: nameSchema });
 export type SubjectTypeInput = z.infer<typeof subjectTypeInputSchema>;
 
+/** The value of a SubjectField, which is "" until a subject is chosen. */
+export const subjectIdSchema = z.string().min(1, "Choose a subject.");
+
 export const subjectInputSchema = z.object({
   name: nameSchema,
   typeId: z.string().min(1, "Choose a type."),

@@ -6,7 +6,7 @@ import { QueryScreen } from "@/components/screens/QueryScreen";
 import { StackScreen } from "@/components/screens/StackScreen";
 
 import { SubjectGroupList } from "../components/SubjectGroupList";
-import { useSubjectGroups } from "../hooks/useSubjectCatalog";
+import { useSubjectGroups } from "../hooks/useSubjectGroups";
 
 const TITLE = "Subjects & Types";
 

@@ -6,10 +6,10 @@ import { formatCount } from "@/lib/numberFormat";
 import { getWeekday, listWeekdays, MONDAY_TO_FRIDAY, WEEKDAY_NAMES } from "@/lib/weekday";
 
 import {
-  type AttendanceDay,
   MAXIMUM_MONTHS_PER_PAGE,
   type RangeTotals,
   type ReportContext,
+  type ReportDay,
   type StudentReport,
 } from "../report";
 import { describeSchoolDayRule } from "./describeSchoolDayRule";
@@ -78,7 +78,7 @@ function buildCellsByDayNumber({ range, days }: RangeTotals): Map<number, Conten
   );
 }
 
-function formatDay({ totalMinutes, isSchoolDay }: AttendanceDay): string {
+function formatDay({ totalMinutes, isSchoolDay }: ReportDay): string {
   const time = formatTableMinutes(totalMinutes);
   return isSchoolDay ? time : `(${time})`;
 }

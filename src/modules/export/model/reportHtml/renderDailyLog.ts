@@ -3,7 +3,7 @@ import dayjs from "dayjs";
 import { groupBy } from "@/lib/collections";
 
 import type { ExportLog } from "../exportLog";
-import type { AttendanceDay, StudentReport } from "../report";
+import type { ReportDay, StudentReport } from "../report";
 import { html, type Markup } from "./markup";
 import { formatTableMinutes, renderHeaderRow } from "./tableMarkup";
 
@@ -33,7 +33,7 @@ export function renderDailyLog({ studentName, period, logs }: StudentReport): Ma
 }
 
 /** The first row has the date, and the last row has the totals. */
-function renderDay(day: AttendanceDay, logs: readonly ExportLog[], runningMinutes: number): Markup {
+function renderDay(day: ReportDay, logs: readonly ExportLog[], runningMinutes: number): Markup {
   const rows = logs.map(({ subject, isAway, note, durationMinutes }, index) => {
     const isLastRow = index === logs.length - 1;
     return html`<tr>

@@ -1,6 +1,6 @@
 import { normalizeValue } from "./normalizeValue";
 
-export interface TimeOfDay {
+interface TimeOfDay {
   minutesSinceMidnight: number;
   /** True for "1:30", which may be AM or PM. False for "1:30 PM", "13:30" and "01:30". */
   isMeridiemUnknown: boolean;

@@ -13,8 +13,8 @@ import { createTimeSpanReader } from "./createTimeSpanReader";
 import {
   decideCheckMarkMinutes,
   decideColonUnit,
+  decideIsFractionMinutes,
   decideIsHoursColumnAdded,
-  decideIsPointColon,
   decideNumberUnit,
   isFractionalHours,
 } from "./decideDurationFormat";
@@ -53,8 +53,9 @@ export function createDurationReader(
   const hourIndexes = durationIndexes.filter(
     (index) => (columnUnits[index] ?? numberUnit) === "hours",
   );
-  const isPointColon =
-    minutesIndex < 0 && decideIsPointColon(listDistinctValues(rows, hourIndexes), questionnaire);
+  const isFractionMinutes =
+    minutesIndex < 0 &&
+    decideIsFractionMinutes(listDistinctValues(rows, hourIndexes), questionnaire);
   const checkMarkMinutes = decideCheckMarkMinutes(texts, questionnaire);
   const isHoursColumnAdded = decideIsHoursColumnAdded(
     rows,
@@ -74,7 +75,7 @@ export function createDurationReader(
       );
     const unit = columnUnit ?? numberUnit;
     const durationText =
-      isPointColon && unit === "hours" && amount !== null
+      isFractionMinutes && unit === "hours" && amount !== null
         ? `${amount.toFixed(2).replace(".", ":")} h`
         : text;
     return (

@@ -3,7 +3,7 @@ import { getNameKey, MAXIMUM_NAME_LENGTH, nameSchema } from "@/lib/names";
 
 import { quoteCell, type RowError } from "./skippedRow";
 
-export type NameReader = (text: string) => string | RowError;
+type NameReader = (text: string) => string | RowError;
 
 /**
  * Returns a function that validates a name and returns its first spelling, or the spelling of one

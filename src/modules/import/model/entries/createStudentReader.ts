@@ -1,5 +1,6 @@
 import { memoize } from "@/lib/memoize";
 import { findByName, getNameKey } from "@/lib/names";
+import { omitArchived } from "@/lib/omitArchived";
 import type { Student } from "@/modules/students/model/student";
 
 import { createNameReader } from "./createNameReader";
@@ -12,7 +13,7 @@ const GROUP_PATTERN = /^(all|both|every(one|body))( (kids|children|students))?$/
 /** Returns a function that reads the names in a student cell: "Ada", "Ada & Ben" or "Everyone". */
 export function createStudentReader(
   cellTexts: readonly string[],
-  students: readonly Pick<Student, "name" | "isArchived">[],
+  students: readonly Student[],
   isAppExport: boolean,
   { askQuestion }: Questionnaire,
 ): (text: string) => (string | RowError)[] {
@@ -37,9 +38,7 @@ export function createStudentReader(
       .filter((name) => !isRowError(name)),
   );
   const groupNames =
-    namesInFile.size >= 2
-      ? [...namesInFile]
-      : students.filter(({ isArchived }) => !isArchived).map(({ name }) => name);
+    namesInFile.size >= 2 ? [...namesInFile] : omitArchived(students).map(({ name }) => name);
 
   const readNameList = memoize((text: string): (string | RowError)[] => {
     if (isLiteral(text) || !GROUP_PATTERN.test(text)) return splitNames(text);

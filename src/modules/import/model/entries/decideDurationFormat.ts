@@ -60,7 +60,7 @@ export function decideColonUnit(
 }
 
 /** Asks when every fraction in hourTexts looks like minutes, as in 1.15, 1.30 and 0.45. */
-export function decideIsPointColon(
+export function decideIsFractionMinutes(
   hourTexts: readonly string[],
   { askQuestion }: Questionnaire,
 ): boolean {
@@ -69,13 +69,13 @@ export function decideIsPointColon(
   if (!example || !fractionalTexts.every((text) => /\.([1-4]0?|15|45)$/.test(text))) return false;
 
   const [hours, minutes] = example.split(".");
-  return askQuestion("isPointColon", {
+  return askQuestion("isFractionMinutes", {
     prompt: `How long is ${quoteCell(example)} hours?`,
     values: [false, true],
     defaultValue: false,
-    getLabel: (isPointColon) =>
+    getLabel: (isFractionMinutes) =>
       formatDuration(
-        isPointColon ? Number(hours) * 60 + Number(minutes) : Math.round(Number(example) * 60),
+        isFractionMinutes ? Number(hours) * 60 + Number(minutes) : Math.round(Number(example) * 60),
       ),
   });
 }

@@ -63,8 +63,8 @@ function decideDateOrder(
   if (!example) return "monthFirst";
 
   // On a tie, dots suggest a European date and anything else a US one.
-  const dayFirstLead = dayFirstOnly.length - monthFirstOnly.length;
-  const isDayFirst = dayFirstLead === 0 ? /\d\.\d/.test(example.text) : dayFirstLead > 0;
+  const countDifference = dayFirstOnly.length - monthFirstOnly.length;
+  const isDayFirst = countDifference === 0 ? /\d\.\d/.test(example.text) : countDifference > 0;
   return askQuestion("dateOrder", {
     prompt: `Which date is ${quoteCell(example.text)}?`,
     values: ["monthFirst", "dayFirst"],

@@ -10,7 +10,7 @@ interface FileFormat extends DurationFormat {
   isNameListSplit: boolean;
   isHoursColumnAdded: boolean;
   /** True reads "1.30" hours as 1 hour 30 minutes. */
-  isPointColon: boolean;
+  isFractionMinutes: boolean;
   /** 0 makes a check mark unusable. */
   checkMarkMinutes: number;
 }

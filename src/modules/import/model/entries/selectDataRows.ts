@@ -71,11 +71,11 @@ export function selectDataRows(
   }
 
   /** The text of a row's only cell, when that is in the date column or an ignored one. */
-  function findSoleLabel(row: CsvRow): string | null {
+  function findOnlyLabel(row: CsvRow): string | null {
     const labelIndex = row.cells.findIndex((cell) => !isEmptyCell(cell));
     if (labelIndex !== dateIndex && (roles[labelIndex] ?? "ignored") !== "ignored") return null;
-    const isSoleCell = row.cells.every((cell, index) => index === labelIndex || isEmptyCell(cell));
-    return isSoleCell ? getCell(row, labelIndex) : null;
+    const isOnlyCell = row.cells.every((cell, index) => index === labelIndex || isEmptyCell(cell));
+    return isOnlyCell ? getCell(row, labelIndex) : null;
   }
 
   function classifyRow(row: CsvRow): RowError | null {
@@ -88,7 +88,7 @@ export function selectDataRows(
       return describeRow("Headings", row);
     }
     if (isTotalRow(row, hasDate)) return describeRow("Total", row);
-    const labelText = findSoleLabel(row);
+    const labelText = findOnlyLabel(row);
     if (labelText !== null) {
       if (hasDate) return describeRow("No activity", row);
       const isUnsplit = UNSPLIT_ROW_PATTERN.test(normalizeValue(labelText));

@@ -1,3 +1,4 @@
+import { sortByStartDate } from "@/lib/dateOrder";
 import type { GradeLevel } from "@/lib/gradeLevel";
 import { countDays, type DateRange, intersectRanges } from "@/lib/localDate";
 
@@ -5,7 +6,7 @@ import type { PlannedStudent } from "./matchStudents";
 import type { PlannedLog } from "./selectNewLogs";
 
 /** From the first to the last date on which the file gives a student one grade. */
-export interface GradePeriod extends DateRange {
+interface GradePeriod extends DateRange {
   gradeLevel: GradeLevel;
 }
 
@@ -24,9 +25,9 @@ export function collectGradePeriods(logs: readonly PlannedLog[]): GradePeriods {
     else if (date < period.startDate) period.startDate = date;
     else if (date > period.endDate) period.endDate = date;
   }
-  for (const periods of periodsByStudent.values())
-    periods.sort((first, second) => first.startDate.localeCompare(second.startDate));
-  return periodsByStudent;
+  return new Map(
+    [...periodsByStudent].map(([student, periods]) => [student, sortByStartDate(periods)]),
+  );
 }
 
 /** Longest overlap with range first. */

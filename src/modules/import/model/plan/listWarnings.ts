@@ -35,9 +35,9 @@ function listWeekdayColumnWarnings(headers: readonly string[]): string[] {
 /** Tables side by side, often one per student, repeat their headers. */
 function listRepeatedColumnWarnings(headers: readonly string[], { file }: ImportPlan): string[] {
   const columns = headers.map((header, index) => ({ header, role: file.roles[index] }));
-  for (const [nameKey, namesakes] of groupBy(columns, ({ header }) => getNameKey(header))) {
-    const [firstUsed, secondUsed] = namesakes.filter(({ role }) => role !== "ignored");
-    if (nameKey === "" || namesakes.length < 2 || !firstUsed) continue;
+  for (const [nameKey, sameNameGroup] of groupBy(columns, ({ header }) => getNameKey(header))) {
+    const [firstUsed, secondUsed] = sameNameGroup.filter(({ role }) => role !== "ignored");
+    if (nameKey === "" || sameNameGroup.length < 2 || !firstUsed) continue;
     const outcome = secondUsed ? "all of them count for the same student" : "only one is read";
     return [
       `More than one column is headed ${quoteCell(firstUsed.header)}, and ${outcome}. You can change this under Columns.`,

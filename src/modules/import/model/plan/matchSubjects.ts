@@ -33,14 +33,14 @@ export function matchSubjects(
   const existingByName = groupBy(subjects, ({ name }) => getNameKey(name));
   const matches = new Map<string, PlannedSubject>();
 
-  for (const [nameKey, namesakes] of groupBy(requests, ({ name }) => getNameKey(name))) {
-    const statedTypeNames = namesakes.flatMap(({ typeName }) => typeName || []);
+  for (const [nameKey, sameNameGroup] of groupBy(requests, ({ name }) => getNameKey(name))) {
+    const statedTypeNames = sameNameGroup.flatMap(({ typeName }) => typeName || []);
     const candidates = existingByName.get(nameKey) ?? [];
     // A subject that the parent moved to another type is still the file's subject.
     const movedSubjects = candidates.filter(({ typeName }) => !statedTypeNames.includes(typeName));
     const subjectsByType = new Map<string, PlannedSubject>();
 
-    for (const { key, name, typeName: statedTypeName } of namesakes) {
+    for (const { key, name, typeName: statedTypeName } of sameNameGroup) {
       const typeName = statedTypeName || statedTypeNames[0] || suggestTypeName(name, subjectTypes);
       let subject = subjectsByType.get(typeName);
       if (!subject) {

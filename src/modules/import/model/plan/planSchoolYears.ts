@@ -1,3 +1,4 @@
+import { sortByStartDate } from "@/lib/dateOrder";
 import {
   addDays,
   addMonths,
@@ -21,7 +22,7 @@ import { type GradePeriods, listGradesIn } from "./gradePeriods";
 const MINIMUM_YEAR_MONTHS = 8;
 
 /** The first day of school moves a little from one year to the next. */
-const START_DRIFT_DAYS = 14;
+const START_TOLERANCE_DAYS = 14;
 
 /**
  * Suggests years, newest first, for the dates that no existing year contains. A year stores one
@@ -33,11 +34,11 @@ export function planSchoolYears(
   gradePeriods: GradePeriods,
 ): SchoolYearInput[] {
   const dates = [...uncoveredDates].sort();
-  const usualYears = coverDates(dates, existingYears, []);
-  const hasMixedGrades = usualYears.some((year) =>
+  const defaultYears = coverDates(dates, existingYears, []);
+  const hasMixedGrades = defaultYears.some((year) =>
     [...gradePeriods.values()].some((periods) => listGradesIn(periods, year).length > 1),
   );
-  if (!hasMixedGrades) return usualYears;
+  if (!hasMixedGrades) return defaultYears;
 
   const gradeYears = splitAtGradeChanges(gradePeriods).filter(
     (year) =>
@@ -59,7 +60,7 @@ function coverDates(
     const suggestion = suggestSchoolYear(date, [...existingYears, ...years]);
     if (isValidYear(suggestion)) years.push(suggestion);
   }
-  return years.sort((first, second) => second.startDate.localeCompare(first.startDate));
+  return sortByStartDate(years).reverse();
 }
 
 function splitAtGradeChanges(gradePeriods: GradePeriods): SchoolYearInput[] {
@@ -69,7 +70,7 @@ function splitAtGradeChanges(gradePeriods: GradePeriods): SchoolYearInput[] {
   const startDates: LocalDate[] = [];
   for (const date of changeDates.sort()) {
     const previousDate = startDates.at(-1);
-    if (!previousDate) startDates.push(addDays(addMonths(date, -12), -START_DRIFT_DAYS), date);
+    if (!previousDate) startDates.push(addDays(addMonths(date, -12), -START_TOLERANCE_DAYS), date);
     else if (date >= addMonths(previousDate, MINIMUM_YEAR_MONTHS)) startDates.push(date);
   }
 

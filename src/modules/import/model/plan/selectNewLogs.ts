@@ -63,7 +63,7 @@ export function selectNewLogs(
   }
 
   /** Counts the candidate toward its day, or returns the reason to skip it. */
-  function admitCandidate({ entry, student, subject }: PlannedLog): RowError | null {
+  function acceptCandidate({ entry, student, subject }: PlannedLog): RowError | null {
     const { date, durationMinutes } = entry;
     const violation = findLogViolation(entry, maximumDate);
     if (violation)
@@ -97,7 +97,7 @@ export function selectNewLogs(
   const logs: PlannedLog[] = [];
   const skippedRows: SkippedRow[] = [];
   for (const candidate of candidates) {
-    const error = admitCandidate(candidate);
+    const error = acceptCandidate(candidate);
     if (error) skippedRows.push({ rowNumber: candidate.entry.rowNumber, ...error });
     else logs.push(candidate);
   }

@@ -30,7 +30,7 @@ export const HEADER_KEYS = {
 
 export type FieldRole = keyof typeof HEADER_KEYS;
 
-export interface ParsedHeader {
+interface ParsedHeader {
   /** The header without its unit: "Math" for "Math (min)". */
   name: string;
   /** name in lower case, without punctuation, a parenthesis or a plural ending. */
