@@ -1,93 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { forwardDocument } from "@/services/forwardedDocument";
-import type { DocumentPickResult } from "@/services/services";
-
-import { flushUpdates, getButton, renderApp } from "../../support/renderApp";
-import { buildLog, CORE_TYPE_ID, createSeed, seedSingleStudent } from "../../support/seeds";
-import { BASIC_HEADER, type CsvText, encodeCsv, readFixture } from "../../support/spreadsheets";
-
-const CLEAN_FILE = [BASIC_HEADER, "2026-10-14,Ada,Math,45", "2026-10-15,Ben,Art,30"];
-
-function buildPickResult(csv: CsvText): DocumentPickResult {
-  return { status: "picked", document: { name: "hours.csv", bytes: encodeCsv(csv) } };
-}
-
-async function pickCsv(csv: CsvText, seed = seedSingleStudent) {
-  const app = await renderApp({ route: "/import", seed });
-  app.services.documentPicker.pickDocument.mockResolvedValueOnce(buildPickResult(csv));
-  await app.user.press(getButton("Choose a CSV file"));
-  return app;
-}
+import { flushUpdates, getButton } from "../../support/renderApp";
+import { buildLog, CORE_TYPE_ID, createSeed } from "../../support/seeds";
+import { BASIC_HEADER, readFixture } from "../../support/spreadsheets";
+import { VALID_CSV, pickCsv } from "./importScreenSupport";
 
 function getRadio(name: string) {
   return screen.getByRole("radio", { name });
 }
-
-describe("picking", () => {
-  test("a cancelled pick keeps the preview", async () => {
-    const { user } = await pickCsv(CLEAN_FILE);
-
-    await user.press(getButton("Use a different file"));
-
-    expect(getButton("Import 2 logs")).toBeVisible();
-  });
-
-  test("a corrected file with the same name replaces the preview", async () => {
-    const { user, services } = await pickCsv(CLEAN_FILE);
-    services.documentPicker.pickDocument.mockResolvedValueOnce(
-      buildPickResult(CLEAN_FILE.slice(0, 2)),
-    );
-
-    await user.press(getButton("Use a different file"));
-
-    expect(getButton("Import 1 log")).toBeVisible();
-  });
-
-  test.each<[string, () => Promise<DocumentPickResult>, RegExp]>([
-    [
-      "a file that is too large",
-      async () => ({ status: "tooLarge", name: "big.csv" }),
-      /up to 50 MB/,
-    ],
-    [
-      "a file that is not UTF-8",
-      async () => ({
-        status: "picked",
-        document: { name: "old.csv", bytes: Uint8Array.of(0xeb, 0x2c) },
-      }),
-      /save it as “CSV UTF-8”/,
-    ],
-    [
-      "a picker failure",
-      () => Promise.reject(new Error("Injected failure")),
-      /Couldn't open that file/,
-    ],
-  ])("explains %s", async (_description, pickDocument, expectedText) => {
-    const { user, services } = await renderApp({ route: "/import" });
-    services.documentPicker.pickDocument.mockImplementationOnce(pickDocument);
-
-    await user.press(getButton("Choose a CSV file"));
-
-    expect(screen.getByText(expectedText)).toBeVisible();
-  });
-
-  test("offers a backup to Restore", async () => {
-    const { user, router } = await pickCsv('{"format":"hoursprout-backup"}');
-
-    await user.press(getButton("Open in Restore"));
-
-    expect(router.getPathname()).toBe("/backup/restore");
-  });
-
-  test("previews a file that Restore forwarded", async () => {
-    forwardDocument({ name: "hours.csv", bytes: encodeCsv(CLEAN_FILE) });
-
-    await renderApp({ route: "/import" });
-
-    expect(await screen.findByRole("button", { name: "Import 2 logs" })).toBeVisible();
-  });
-});
 
 describe("preview", () => {
   test("lists an unusable row with its number and reason", async () => {
@@ -100,10 +20,7 @@ describe("preview", () => {
   });
 
   test("pages through thousands of unusable rows", async () => {
-    const { user } = await pickCsv([
-      ...CLEAN_FILE,
-      ...Array<string>(3000).fill("soon,Ada,Math,45"),
-    ]);
+    const { user } = await pickCsv([...VALID_CSV, ...Array<string>(3000).fill("soon,Ada,Math,45")]);
     await user.press(getButton("Problem with the date, 3,000 rows"));
 
     await user.press(getButton("Next rows"));
@@ -146,7 +63,7 @@ describe("preview", () => {
   });
 
   test("changes the grade of a new student", async () => {
-    const { user, database } = await pickCsv(CLEAN_FILE);
+    const { user, database } = await pickCsv(VALID_CSV);
 
     await user.press(getButton(/^Ben, New/));
     await user.press(getRadio("Grade 5"));
@@ -159,7 +76,7 @@ describe("preview", () => {
   });
 
   test("changes the type of a new subject", async () => {
-    const { user, database } = await pickCsv(CLEAN_FILE);
+    const { user, database } = await pickCsv(VALID_CSV);
 
     await user.press(getButton("Art, New · Elective, 30 min"));
     await user.press(getRadio("Core"));
@@ -172,7 +89,7 @@ describe("preview", () => {
   });
 
   test("declines the offered school year", async () => {
-    const { user, database } = await pickCsv(CLEAN_FILE, createSeed({ schoolYears: [] }));
+    const { user, database } = await pickCsv(VALID_CSV, createSeed({ schoolYears: [] }));
 
     await user.press(screen.getByRole("switch", { name: "Add school year 2026-27" }));
     await user.press(getButton("Import 2 logs"));
@@ -182,7 +99,7 @@ describe("preview", () => {
 
   test("says so when every row is a duplicate", async () => {
     await pickCsv(
-      CLEAN_FILE.slice(0, 2),
+      VALID_CSV.slice(0, 2),
       createSeed({ activityLogs: [buildLog({ date: "2026-10-14" })] }),
     );
 
@@ -192,7 +109,7 @@ describe("preview", () => {
 
 describe("importing", () => {
   test("a double tap writes once", async () => {
-    const { services } = await pickCsv(CLEAN_FILE);
+    const { services } = await pickCsv(VALID_CSV);
     const importButton = getButton("Import 2 logs");
 
     await act(async () => {
@@ -205,7 +122,7 @@ describe("importing", () => {
   });
 
   test("shows progress until the write commits", async () => {
-    await pickCsv(CLEAN_FILE);
+    await pickCsv(VALID_CSV);
 
     fireEvent.press(getButton("Import 2 logs"));
 
@@ -236,7 +153,7 @@ describe("importing", () => {
   });
 
   test("undo restores every table", async () => {
-    const { user, database } = await pickCsv(CLEAN_FILE);
+    const { user, database } = await pickCsv(VALID_CSV);
     const initialTables = await database.readTables();
     await user.press(getButton("Import 2 logs"));
 
@@ -247,7 +164,7 @@ describe("importing", () => {
   });
 
   test("a failed undo stays available", async () => {
-    const { user, database } = await pickCsv(CLEAN_FILE);
+    const { user, database } = await pickCsv(VALID_CSV);
     await user.press(getButton("Import 2 logs"));
     database.failNextStatement(/^COMMIT/);
 

@@ -5,59 +5,14 @@ import { students } from "@/database/schema";
 import { addDays } from "@/lib/localDate";
 
 import { flushUpdates, getButton, pickDate, renderApp } from "../../support/renderApp";
+import { buildLog, createSeed, seedSingleStudent } from "../../support/seeds";
 import {
-  buildLog,
-  buildStudent,
-  buildSubject,
-  createSeed,
-  ELECTIVE_TYPE_ID,
-  seedSingleStudent,
-} from "../../support/seeds";
-
-const BEN_ART = "Art, Ben · Away · Clay pots, 1 h";
-const ADA_MATH = "Math, Ada, 45 min";
-const OLDER_BEN_MATH = "Math, Ben, 20 min";
-
-/** Ben and Art are archived, and must still appear in the list and the filters. */
-async function openHistoryTab() {
-  const seed = createSeed({
-    students: [buildStudent(), buildStudent({ name: "Ben", isArchived: true })],
-    subjects: [
-      buildSubject(),
-      buildSubject({ name: "Art", typeId: ELECTIVE_TYPE_ID, isArchived: true }),
-    ],
-    activityLogs: [
-      buildLog({ studentId: "ben", date: "2026-12-30", durationMinutes: 20 }),
-      buildLog(),
-      buildLog({
-        studentId: "ben",
-        subjectId: "art",
-        durationMinutes: 60,
-        isAway: true,
-        note: "Clay\npots",
-      }),
-    ],
-  });
-  const app = await renderApp({ route: "/history", seed });
-
-  async function setFilter(filterName: string, choiceName: string) {
-    await app.user.press(getButton(filterName));
-    await app.user.press(screen.getByRole("radio", { name: choiceName }));
-  }
-
-  async function deleteSelection() {
-    await app.user.press(getButton("Delete"));
-    await app.user.press(getButton("Delete"));
-  }
-
-  return { ...app, setFilter, deleteSelection };
-}
-
-/** Sorted, because FlashList's recycled views are not in display order. */
-function listRowNames() {
-  const rows = screen.queryAllByRole("button", { name: /^(Art|Math), / });
-  return rows.map((row): string => row.props.accessibilityLabel).sort();
-}
+  ADA_MATH,
+  BEN_ART,
+  listRowNames,
+  OLDER_BEN_MATH,
+  openHistoryTab,
+} from "./historyScreenSupport";
 
 async function searchNotes(searchText: string) {
   fireEvent.changeText(screen.getByLabelText("Search notes"), searchText);
@@ -200,85 +155,5 @@ describe("filters", () => {
     await pullToRefresh();
 
     expect(listRowNames()).toEqual([ADA_MATH]);
-  });
-});
-
-describe("selection", () => {
-  async function selectToday() {
-    const app = await openHistoryTab();
-    await app.user.press(getButton("Select"));
-    await app.user.press(screen.getByRole("checkbox", { name: "Today, 1 h 45 min, 2 logs" }));
-    return app;
-  }
-
-  test("a long press selects that log", async () => {
-    const { user } = await openHistoryTab();
-
-    await user.longPress(getButton(ADA_MATH));
-
-    expect(screen.getByRole("checkbox", { checked: true })).toHaveAccessibleName(ADA_MATH);
-  });
-
-  test("a second press on a date deselects its logs", async () => {
-    const { user } = await selectToday();
-
-    await user.press(screen.getByRole("checkbox", { name: "Today, 1 h 45 min, 2 logs" }));
-
-    expect(getButton("Delete")).toBeDisabled();
-  });
-
-  test("the confirmation names the count and the time", async () => {
-    const { user } = await selectToday();
-
-    await user.press(getButton("Delete"));
-
-    expect(screen.getByText("Delete 2 logs?")).toBeOnTheScreen();
-    expect(screen.getByText("This removes 1 h 45 min from your records.")).toBeOnTheScreen();
-  });
-
-  test("deletes a whole date", async () => {
-    const { deleteSelection } = await selectToday();
-
-    await deleteSelection();
-
-    expect(listRowNames()).toEqual([OLDER_BEN_MATH]);
-  });
-
-  test("Undo restores the deleted logs", async () => {
-    const { user, deleteSelection } = await selectToday();
-    await deleteSelection();
-
-    await user.press(getButton("Undo"));
-
-    expect(listRowNames()).toEqual([BEN_ART, ADA_MATH, OLDER_BEN_MATH]);
-  });
-
-  test("does not delete a selected log that a filter hides", async () => {
-    const { user, setFilter, deleteSelection } = await selectToday();
-    await setFilter("Student", "Ada");
-
-    await deleteSelection();
-
-    await user.press(getButton("Reset filters"));
-    expect(listRowNames()).toEqual([BEN_ART, OLDER_BEN_MATH]);
-  });
-
-  test("keeps the selection when the deletion fails", async () => {
-    const { user, database, deleteSelection } = await selectToday();
-    database.failNextStatement(/^COMMIT/);
-    await deleteSelection();
-
-    await user.press(getButton("Cancel"));
-
-    expect(screen.getByText("2 selected")).toBeVisible();
-  });
-
-  test("ends when another tab opens", async () => {
-    const { user } = await selectToday();
-
-    await user.press(screen.getByRole("tab", { name: "Students" }));
-    await user.press(screen.getByRole("tab", { name: "History" }));
-
-    expect(getButton("Select")).toBeVisible();
   });
 });
