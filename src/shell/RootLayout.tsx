@@ -23,6 +23,16 @@ const MODAL_ROUTE_NAMES = [
   "school-years/[schoolYearId]/goals",
 ];
 
+/**
+ * Modals are pushed rather than presented. An iOS presentation lies outside the root view: it covers
+ * the toast, turns the routes above it into page sheets, and a drag in it does not cancel a press.
+ */
+const MODAL_OPTIONS = {
+  animation: "slide_from_bottom",
+  animationDuration: 300,
+  gestureEnabled: false,
+} as const;
+
 export function RootLayout(): ReactElement {
   const appearance = usePreference("appearance");
 
@@ -48,11 +58,7 @@ function RootStack(): ReactElement {
     >
       <Stack.Screen name="(tabs)" />
       {MODAL_ROUTE_NAMES.map((name) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          options={{ presentation: "fullScreenModal", animation: "slide_from_bottom" }}
-        />
+        <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
       ))}
     </Stack>
   );

@@ -9,7 +9,6 @@ export interface ToastOptions {
   isError?: boolean;
 }
 
-/** On iOS a toast lies beneath modal routes, so a modal that stays open shows a Notice instead. */
 export function showToast(message: string, { action, isError }: ToastOptions = {}): void {
   let hasActionRun = false;
 

@@ -1,6 +1,6 @@
 import { BlurView } from "expo-blur";
 import { type ReactElement, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from "react-native-reanimated";
 
 import { makeStyles } from "@/theme/makeStyles";
@@ -10,6 +10,12 @@ import { radii, sizes, spacing, springConfig } from "@/theme/tokens";
 import { Icon, type IconName } from "../content/Icon";
 import { Text } from "../content/Text";
 import { Touchable } from "../controls/Touchable";
+
+/** iOS has no trait for the tablist role, and Android rejects the tabbar role. */
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: "tabbar" },
+  default: { role: "tablist" },
+});
 
 export interface Tab {
   routeName: string;
@@ -37,7 +43,8 @@ export function TabCapsule({ tabs, selectedIndex, onSelect }: TabCapsuleProps): 
       {Platform.OS === "ios" && <BlurView tint={colorScheme} style={styles.layer} />}
       <View style={[styles.layer, styles.surface]} />
       <View
-        role="tablist"
+        {...TAB_LIST_PROPS}
+        collapsable={false}
         style={styles.tabs}
         onLayout={(event) => setTabWidth(event.nativeEvent.layout.width / tabs.length)}
       >

@@ -18,8 +18,8 @@ interface OverlayStack {
 export const OverlayStackContext = createContext<OverlayStack | null>(null);
 
 /**
- * Renders the sheets and dialogs of one route above its content. Each route has its own host,
- * because on iOS a view mounted at the root lies beneath modal routes.
+ * Renders the sheets and dialogs of one route above its content. Each route has its own host, so
+ * a route that a sheet opens covers that sheet.
  */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
