@@ -1,3 +1,4 @@
+import BottomSheet from "@gorhom/bottom-sheet";
 import { act, screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 
@@ -37,6 +38,15 @@ test("keeps typed text after Keep editing", async () => {
   await user.press(getButton("Keep editing"));
 
   expect(screen.getByLabelText("Minutes")).toHaveDisplayValue("20");
+});
+
+test("asks before discarding typed text when the library reports a close", async () => {
+  const { user } = await openPresetSheet();
+  await user.paste(screen.getByLabelText("Minutes"), "20");
+
+  await act(async () => screen.UNSAFE_getByType(BottomSheet).props.onClose());
+
+  expect(screen.getByRole("heading", { name: "Discard your changes?" })).toBeVisible();
 });
 
 test("closes after Discard", async () => {

@@ -49,7 +49,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           backgroundComponent={null}
           handleComponent={SheetHandle}
           style={[styles.sheet, { marginHorizontal }]}
-          onClose={onClose}
+          onClose={requestClose}
         >
           <SheetBody>
             <View style={styles.header}>

@@ -1,7 +1,7 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { Portal, PortalHost } from "@gorhom/portal";
 import { createContext, type PropsWithChildren, type ReactElement, useId, useState } from "react";
-import { View } from "react-native";
+import { TextInput, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useRequiredContext } from "@/hooks/useRequiredContext";
@@ -20,11 +20,17 @@ export function SheetBody({ children }: PropsWithChildren): ReactElement {
   const footerHostName = useId();
   const [footerHeight, setFooterHeight] = useState(insets.bottom);
   const { scrollViewRef, viewportRef, contentRef, scrollIntoView } =
-    useScrollIntoView<BottomSheetScrollViewMethods>();
+    useScrollIntoView<BottomSheetScrollViewMethods>(() => footerHeight);
+
+  // The keyboard shrinks a tall sheet, and the library does not scroll its content.
+  function scrollToFocusedInput(): void {
+    const focusedInput = TextInput.State.currentlyFocusedInput();
+    if (focusedInput) scrollIntoView(focusedInput);
+  }
 
   // The sheet takes its height from the scroll content, so the footer overlays that content's padding.
   return (
-    <View ref={viewportRef} style={layoutStyles.fill}>
+    <View ref={viewportRef} style={layoutStyles.fill} onLayout={scrollToFocusedInput}>
       <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View
           ref={contentRef}

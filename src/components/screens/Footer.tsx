@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,15 +8,29 @@ import { sizes, spacing } from "@/theme/tokens";
 
 import { layoutStyles } from "./layoutStyles";
 
+/** The height of a footer with one button, excluding the bottom inset. */
+export const MINIMUM_FOOTER_HEIGHT = sizes.button + 2 * spacing.md;
+
+interface FooterProps {
+  /** Receives the height that stays visible above the keyboard. */
+  onHeightChange: (height: number) => void;
+  children: ReactNode;
+}
+
 /** Pins a screen's main button to the bottom edge, or above the keyboard while it is open. */
-export function Footer({ children }: PropsWithChildren): ReactElement {
+export function Footer({ onHeightChange, children }: FooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        <View style={[layoutStyles.column, styles.content]}>{children}</View>
+        <View
+          style={[layoutStyles.column, styles.content]}
+          onLayout={(event) => onHeightChange(Math.round(event.nativeEvent.layout.height))}
+        >
+          {children}
+        </View>
       </View>
     </KeyboardStickyView>
   );

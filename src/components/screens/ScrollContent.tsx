@@ -3,6 +3,7 @@ import { type RefreshControlProps, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
+  KeyboardController,
 } from "react-native-keyboard-controller";
 
 import { spacing } from "@/theme/tokens";
@@ -10,11 +11,13 @@ import { spacing } from "@/theme/tokens";
 import { layoutStyles } from "./layoutStyles";
 import { ScrollIntoViewContext, useScrollIntoView } from "./useScrollIntoView";
 
-/** Distance kept between the focused input and the keyboard: the footer and one error line. */
-const KEYBOARD_OFFSET = 130;
+/** Space kept visible beneath the caret: the rest of its input and one error line. */
+const CARET_MARGIN = 54;
 
 interface ScrollContentProps {
   paddingBottom: number;
+  /** The height of a Footer, which moves above the keyboard. */
+  footerHeight?: number;
   refreshControl?: ReactElement<RefreshControlProps>;
   children: ReactNode;
 }
@@ -22,17 +25,18 @@ interface ScrollContentProps {
 /** The scrolling column of a screen. It keeps the focused input above the keyboard. */
 export function ScrollContent({
   paddingBottom,
+  footerHeight = 0,
   refreshControl,
   children,
 }: ScrollContentProps): ReactElement {
   const { scrollViewRef, viewportRef, contentRef, scrollIntoView } =
-    useScrollIntoView<KeyboardAwareScrollViewRef>();
+    useScrollIntoView<KeyboardAwareScrollViewRef>(getKeyboardHeight);
 
   return (
     <View ref={viewportRef} style={layoutStyles.fill}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={KEYBOARD_OFFSET}
+        bottomOffset={footerHeight + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
@@ -44,6 +48,10 @@ export function ScrollContent({
       </KeyboardAwareScrollView>
     </View>
   );
+}
+
+function getKeyboardHeight(): number {
+  return KeyboardController.state().height;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/theme/tokens";
 
-import { Footer } from "./Footer";
+import { Footer, MINIMUM_FOOTER_HEIGHT } from "./Footer";
 import { Header, type HeaderProps } from "./Header";
 import { Screen } from "./Screen";
 import { ScrollContent } from "./ScrollContent";
@@ -23,17 +23,20 @@ export function StackScreen({
   ...headerProps
 }: StackScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(MINIMUM_FOOTER_HEIGHT);
   const paddingBottom = footer ? spacing.lg : insets.bottom + spacing.xl;
 
   return (
     <Screen>
       <Header {...headerProps} />
       {isScrollable ? (
-        <ScrollContent paddingBottom={paddingBottom}>{children}</ScrollContent>
+        <ScrollContent paddingBottom={paddingBottom} footerHeight={footer ? footerHeight : 0}>
+          {children}
+        </ScrollContent>
       ) : (
         children
       )}
-      {footer ? <Footer>{footer}</Footer> : null}
+      {footer ? <Footer onHeightChange={setFooterHeight}>{footer}</Footer> : null}
     </Screen>
   );
 }
