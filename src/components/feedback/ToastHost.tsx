@@ -9,6 +9,7 @@ import { Icon } from "../content/Icon";
 import { Text } from "../content/Text";
 import { Touchable } from "../controls/Touchable";
 import { useTabBarLayout } from "../navigation/useTabBarLayout";
+import { MINIMUM_FOOTER_HEIGHT } from "../screens/Footer";
 import type { ToastOptions } from "./toast";
 
 const TOAST_CONFIG: ToastConfig = {
@@ -20,7 +21,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { contentInset } = useTabBarLayout();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={contentInset} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={contentInset}
+      keyboardOffset={MINIMUM_FOOTER_HEIGHT + spacing.sm}
+    />
+  );
 }
 
 function ToastPill({
@@ -43,6 +51,8 @@ function ToastPill({
         <Touchable
           role="button"
           label={action.label}
+          // The toast's swipe responder requests any touch that moves more than 2 points.
+          cancelable={false}
           onPress={action.onPress}
           style={styles.action}
         >
