@@ -8,7 +8,7 @@ test("acceptance 11: logs, edits and exports while offline", async () => {
   onlineManager.setOnline(false);
   const { user, services } = await renderApp({ route: "/history", seed: seedSingleStudent });
 
-  await user.press(screen.getAllByRole("button", { name: "Log activity" })[0]);
+  await user.press(screen.getAllByRole("button", { name: "Log activity" })[0]!);
   await user.press(screen.getByRole("radio", { name: "45 min" }));
   await user.press(getButton("Save"));
   await user.press(getButton("Math, Ada, 45 min"));

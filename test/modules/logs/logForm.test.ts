@@ -9,7 +9,7 @@ const archivedCora = buildStudent({ name: "Cora", isArchived: true });
 function buildValues({
   students = [ada, ben, archivedCora],
   subjects = [buildSubject()],
-  preferredStudentIds = [],
+  preferredStudentIds = [] as (string | null | undefined)[],
 }) {
   return buildNewLogValues({ students, subjects }, preferredStudentIds, "2027-01-07");
 }

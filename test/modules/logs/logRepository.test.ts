@@ -1,9 +1,11 @@
+import type { Transaction } from "@/database/database";
 import {
   createLogs,
   deleteLogs,
   revertLogChange,
   updateLog,
 } from "@/modules/logs/data/logRepository";
+import type { LogChange } from "@/modules/logs/model/activityLog";
 
 import { buildLog, buildStudent, createSeed, seedSingleStudent } from "../../support/seeds";
 import { createTestDatabase, expectAtomicWrite } from "../../support/testDatabase";
@@ -129,7 +131,7 @@ describe("deleteLogs", () => {
 });
 
 describe("revertLogChange", () => {
-  const operations = {
+  const operations: Record<string, (transaction: Transaction) => Promise<LogChange>> = {
     create: (transaction) => createLogs(transaction, [buildLog({ studentId: "ben" })]),
     update: (transaction) => updateLog(transaction, "first", buildLog({ note: "Edited" })),
     delete: (transaction) => deleteLogs(transaction, ["first", "second"]),

@@ -2,11 +2,10 @@ import { z } from "zod";
 
 import { durationSchema } from "@/lib/duration";
 import { type LocalDate, localDateSchema } from "@/lib/localDate";
-import { omitArchived } from "@/lib/omitArchived";
+import { type ArchivableRecord, omitArchived } from "@/lib/omitArchived";
 import { subjectIdSchema } from "@/modules/subjects/model/subject";
 
 import { type ActivityLog, type LogInput, noteSchema } from "./activityLog";
-import type { LogOptions } from "./logOptions";
 
 export const logFormSchema = z.object({
   // The pipe lets the input type be empty while the output type has a first element.
@@ -23,7 +22,7 @@ export type LogFormOutput = z.output<typeof logFormSchema>;
 
 /** Preselects the first of preferredStudentIds that is selectable, or else the only student. */
 export function buildNewLogValues(
-  options: Pick<LogOptions, "students" | "subjects">,
+  options: Record<"students" | "subjects", readonly ArchivableRecord[]>,
   preferredStudentIds: readonly (string | null | undefined)[],
   date: LocalDate,
 ): LogFormValues {
