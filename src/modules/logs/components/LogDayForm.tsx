@@ -40,7 +40,6 @@ export function LogDayForm({
     onChangeDate(nextDate);
   }
 
-  // Replacing this modal leaves no modal above the "Logged" toast of Log Activity.
   function openLogActivity(): void {
     router.replace({ pathname: "/logs/new", params: { studentId, date } });
   }
