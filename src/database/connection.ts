@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** One open SQLite connection. Calls must not overlap; Database serializes them. */
 export interface DatabaseConnection {

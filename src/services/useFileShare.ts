@@ -8,7 +8,7 @@ import { useServices } from "./ServicesContext";
 
 type FileFactory = () => Promise<StoredFile>;
 
-export type FileShareFailure = { step: "create" } | { step: "share"; file: StoredFile };
+type FileShareFailure = { step: "create" } | { step: "share"; file: StoredFile };
 
 export interface FileShare {
   /** Calls createFile, then opens the share sheet. Ignored while a share is in progress. */

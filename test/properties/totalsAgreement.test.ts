@@ -5,8 +5,8 @@ import type { Reader } from "@/database/database";
 import { ValidationError } from "@/lib/errors";
 import { loadDashboard } from "@/modules/dashboard/data/dashboardRepository";
 import { buildLogsCsv } from "@/modules/export/data/csvExportRepository";
-import { getHistoryPage } from "@/modules/logs/data/historyRepository";
-import { getLogOptions } from "@/modules/logs/data/logOptionsRepository";
+import { loadHistoryPage } from "@/modules/logs/data/historyRepository";
+import { loadLogOptions } from "@/modules/logs/data/logOptionsRepository";
 import { EMPTY_FILTERS } from "@/modules/logs/model/historyFilters";
 import { buildHistoryItems } from "@/modules/logs/model/historyItem";
 
@@ -50,10 +50,10 @@ async function runRandomOperations(checkState: (reader: Reader, model: Model) =>
 }
 
 async function listHistoryLogs(reader: Reader) {
-  let page = await getHistoryPage(reader, EMPTY_FILTERS, null);
+  let page = await loadHistoryPage(reader, EMPTY_FILTERS, null);
   const logs = [...page.logs];
   while (page.nextBeforeDate) {
-    page = await getHistoryPage(reader, EMPTY_FILTERS, page.nextBeforeDate);
+    page = await loadHistoryPage(reader, EMPTY_FILTERS, page.nextBeforeDate);
     logs.push(...page.logs);
   }
   return logs;
@@ -98,7 +98,7 @@ describe("after random operations", () => {
         totalMinutes: sumMinutes(logs.filter((log) => log.date === date)),
       }));
 
-      const items = buildHistoryItems(await listHistoryLogs(reader), await getLogOptions(reader));
+      const items = buildHistoryItems(await listHistoryLogs(reader), await loadLogOptions(reader));
 
       expect(items.filter((item) => item.kind === "date")).toMatchObject(expectedTotals);
     });

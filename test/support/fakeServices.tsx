@@ -40,7 +40,7 @@ export function createFakeServices(connection: DatabaseConnection, storage: KeyV
       deleteFile: jest.fn(async (fileName: string) => void storedFiles.delete(fileName)),
     },
     sharing: {
-      isAvailable: jest.fn(async () => true),
+      isAvailable: jest.fn(async (): Promise<boolean> => true),
       shareFile: jest.fn(async (_uri: string, _fileType: FileType) => {}),
     },
     mail: {

@@ -9,7 +9,7 @@ import { Icon, type IconName } from "../content/Icon";
 import { Text } from "../content/Text";
 import { Touchable } from "./Touchable";
 
-export type ButtonVariant = "primary" | "secondary" | "text" | "danger" | "dangerText";
+type ButtonVariant = "primary" | "secondary" | "text" | "danger" | "dangerText";
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
   primary: { foreground: "onPrimary", background: "primary" },

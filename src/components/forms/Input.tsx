@@ -21,7 +21,6 @@ export interface InputProps extends Omit<
   trailingButton?: ReactNode;
   isInvalid?: boolean;
   style?: StyleProp<ViewStyle>;
-  onBlur?: () => void;
 }
 
 /** A bordered text input with no visible label. TextField adds the label and the error. */
@@ -32,7 +31,6 @@ export function Input({
   trailingButton,
   isInvalid,
   style,
-  onBlur,
   ...inputProps
 }: InputProps): ReactElement {
   const styles = useStyles();
@@ -60,10 +58,7 @@ export function Input({
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={fontScaleLimits.standard}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
+        onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           isMultiline && styles.multilineInput,

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 
 import { Button } from "../controls/Button";
 import { Notice } from "../feedback/Notice";
@@ -15,8 +15,6 @@ interface FormScreenProps extends FormStatus, Omit<StackScreenProps, "footer"> {
   footerSummary?: ReactNode;
   /** Shown beneath the submit button. */
   secondaryAction?: ReactNode;
-  /** Navigates once isFinished is true and the guard is cleared. Defaults to going back. */
-  onFinished?: () => void;
 }
 
 /** The shell of a form: a pinned submit button, the save error and the unsaved-changes question. */
@@ -30,14 +28,12 @@ export function FormScreen({
   isSubmitDisabled,
   footerSummary,
   secondaryAction,
-  onFinished = goBack,
   ...screenProps
 }: FormScreenProps): ReactElement {
   const { submitCount, submitForm } = useSubmitCount(onSubmit);
-  const leaveScreen = useEffectEvent(onFinished);
 
   useEffect(() => {
-    if (isFinished) leaveScreen();
+    if (isFinished) goBack();
   }, [isFinished]);
 
   const footer = (

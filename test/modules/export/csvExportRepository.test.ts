@@ -5,7 +5,7 @@ import type { Dataset } from "@/database/tables";
 import { unescapeFormula } from "@/lib/csv";
 import { addDays } from "@/lib/localDate";
 import { buildLogsCsv } from "@/modules/export/data/csvExportRepository";
-import type { LogSelection } from "@/modules/export/model/exportLog";
+import type { ExportSelection } from "@/modules/export/model/exportLog";
 import { updateStudent } from "@/modules/students/data/studentRepository";
 
 import {
@@ -25,7 +25,7 @@ const DEFAULT_SELECTION = {
   studentIds: ["ada"],
 };
 
-async function exportCsv(records: Partial<Dataset>, selection: Partial<LogSelection> = {}) {
+async function exportCsv(records: Partial<Dataset>, selection: Partial<ExportSelection> = {}) {
   const database = await createTestDatabase(createSeed(records));
   return database.read((reader) => buildLogsCsv(reader, { ...DEFAULT_SELECTION, ...selection }));
 }

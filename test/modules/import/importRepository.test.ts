@@ -136,9 +136,9 @@ describe("students and subjects", () => {
   test("an unusable row creates nothing", async () => {
     const database = await createTestDatabase(seedSingleStudent);
 
-    const receipt = await importCsv(database, [BASIC_HEADER, MATH_ROW, "2020-09-14,Ben,Art,800"]);
+    const change = await importCsv(database, [BASIC_HEADER, MATH_ROW, "2020-09-14,Ben,Art,800"]);
 
-    expect(receipt).toMatchObject({ studentIds: [], subjectIds: [], schoolYearIds: [] });
+    expect(change).toMatchObject({ studentIds: [], subjectIds: [], schoolYearIds: [] });
   });
 
   test("suggests Core for academic subjects and Elective for others", async () => {

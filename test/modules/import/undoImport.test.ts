@@ -1,7 +1,7 @@
 import type { Dataset } from "@/database/tables";
 import { importSpreadsheet } from "@/modules/import/data/importRepository";
 import { undoImport } from "@/modules/import/data/undoImport";
-import type { ImportReceipt } from "@/modules/import/model/importReceipt";
+import type { ImportChange } from "@/modules/import/model/importChange";
 
 import {
   buildGoal,
@@ -21,14 +21,14 @@ const CSV = [
   "2025-10-14,Ada,3,Math,Core,45",
 ];
 
-async function importAndUndo(buildLaterRecords: (receipt: ImportReceipt) => Partial<Dataset>) {
+async function importAndUndo(buildLaterRecords: (change: ImportChange) => Partial<Dataset>) {
   const database = await createTestDatabase(
     createSeed({ activityLogs: [buildLog({ date: "2025-10-14" })] }),
   );
   const initialTables = await database.readTables();
-  const receipt = await importCsv(database, CSV);
-  await database.write((transaction) => insertRecords(transaction, buildLaterRecords(receipt)));
-  await database.write((transaction) => undoImport(transaction, receipt));
+  const change = await importCsv(database, CSV);
+  await database.write((transaction) => insertRecords(transaction, buildLaterRecords(change)));
+  await database.write((transaction) => undoImport(transaction, change));
   return { initialTables, tables: await database.readTables() };
 }
 
@@ -71,12 +71,12 @@ test("keeps an imported year that contains a later log", async () => {
 });
 
 test("a failure at any statement leaves the tables unchanged", async () => {
-  let receipt: ImportReceipt;
+  let change: ImportChange;
 
   await expectAtomicWrite(
     async (transaction) => {
-      receipt = await importSpreadsheet(transaction, buildImportRequest(CSV));
+      change = await importSpreadsheet(transaction, buildImportRequest(CSV));
     },
-    (transaction) => undoImport(transaction, receipt),
+    (transaction) => undoImport(transaction, change),
   );
 });

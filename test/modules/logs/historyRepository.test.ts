@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { addDays } from "@/lib/localDate";
-import { getHistoryPage, type HistoryPage } from "@/modules/logs/data/historyRepository";
+import { loadHistoryPage, type HistoryPage } from "@/modules/logs/data/historyRepository";
 import { updateLog } from "@/modules/logs/data/logRepository";
 import type { ActivityLog } from "@/modules/logs/model/activityLog";
 import { EMPTY_FILTERS, type HistoryFilters } from "@/modules/logs/model/historyFilters";
@@ -31,7 +31,7 @@ function readPage(
   beforeDate: string | null,
 ) {
   return database.read((reader) =>
-    getHistoryPage(reader, { ...EMPTY_FILTERS, ...filters }, beforeDate),
+    loadHistoryPage(reader, { ...EMPTY_FILTERS, ...filters }, beforeDate),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Dataset } from "@/database/tables";
-import { getFamilyDayStatus, loadLogDay } from "@/modules/logs/data/logDayRepository";
+import { loadFamilyDayStatus, loadLogDay } from "@/modules/logs/data/logDayRepository";
 import { listActiveScheduleItems } from "@/modules/schedules/data/scheduleRepository";
 
 import { CURRENT_YEAR, PREVIOUS_YEAR } from "../../support/schoolYearRecords";
@@ -93,12 +93,12 @@ describe("loadLogDay", () => {
   });
 });
 
-describe("getFamilyDayStatus", () => {
+describe("loadFamilyDayStatus", () => {
   async function getStatus(records: Partial<Dataset>, studentIds = ["ada", "ben"]) {
     const database = await createTestDatabase(createScheduleSeed(records));
     const scheduleItems = await database.read(listActiveScheduleItems);
     return database.read((reader) =>
-      getFamilyDayStatus(reader, { studentIds, scheduleItems, date: "2027-01-07" }),
+      loadFamilyDayStatus(reader, { studentIds, scheduleItems, date: "2027-01-07" }),
     );
   }
 

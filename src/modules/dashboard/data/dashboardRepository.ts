@@ -1,8 +1,9 @@
 import type { Reader } from "@/database/database";
 import { activityLogs, subjects } from "@/database/schema";
 import type { LocalDate } from "@/lib/localDate";
+import { omitArchived } from "@/lib/omitArchived";
 import { countRecentUnloggedDates } from "@/modules/logs/data/backfillRepository";
-import { getFamilyDayStatus } from "@/modules/logs/data/logDayRepository";
+import { loadFamilyDayStatus } from "@/modules/logs/data/logDayRepository";
 import { loadYearRecords } from "@/modules/progress/data/yearRecordsRepository";
 import { calculateStudentProgress } from "@/modules/progress/model/studentProgress";
 import { listActiveScheduleItems } from "@/modules/schedules/data/scheduleRepository";
@@ -23,7 +24,7 @@ export async function loadDashboard(reader: Reader, today: LocalDate): Promise<D
   if (!isSetupComplete && !(await hasLogs(reader))) {
     return { kind: "setup", activeYear, studentCount: allStudents.length, subjectCount };
   }
-  const students = allStudents.filter(({ isArchived }) => !isArchived);
+  const students = omitArchived(allStudents);
   return loadFamilySummary(reader, students, schoolYears, today);
 }
 
@@ -47,7 +48,7 @@ async function loadFamilySummary(
     })),
     familyDayStatus:
       students.length > 1
-        ? await getFamilyDayStatus(reader, { studentIds, scheduleItems, date: today })
+        ? await loadFamilyDayStatus(reader, { studentIds, scheduleItems, date: today })
         : null,
     unloggedDateCount: records
       ? await countRecentUnloggedDates(reader, { ...records, studentIds, today })

@@ -1,5 +1,6 @@
 import type { Reader } from "@/database/database";
 import { addDays, type LocalDate } from "@/lib/localDate";
+import { omitArchived } from "@/lib/omitArchived";
 import { getWeekRange, type Weekday } from "@/lib/weekday";
 import { listDailyTotals } from "@/modules/progress/data/totalsRepository";
 import { listStudents } from "@/modules/students/data/studentRepository";
@@ -18,6 +19,6 @@ export async function loadWeek(
 ): Promise<Week> {
   const range = getWeekRange(addDays(today, weekOffset * 7), weekStart);
   const students = await listStudents(reader);
-  const studentIds = students.filter(({ isArchived }) => !isArchived).map(({ id }) => id);
+  const studentIds = omitArchived(students).map(({ id }) => id);
   return { weekOffset, range, dailyTotals: await listDailyTotals(reader, studentIds, range) };
 }

@@ -6,13 +6,13 @@ import { listStudentGrades } from "@/modules/students/data/studentGradeRepositor
 import { listStudents } from "@/modules/students/data/studentRepository";
 import { listSubjects } from "@/modules/subjects/data/subjectRepository";
 
-import { type LogSelection, rankSubjects } from "../model/exportLog";
+import { type ExportSelection, rankSubjects } from "../model/exportLog";
 import { formatCsvHeader, formatCsvRows } from "../model/logsCsv";
 import { getMonthKey } from "../model/monthKey";
 import { listExportLogs, listLogDates } from "./exportLogRepository";
 
 /** Reads one month at a time, so that only the output text grows with the number of logs. */
-export async function buildLogsCsv(reader: Reader, selection: LogSelection): Promise<string> {
+export async function buildLogsCsv(reader: Reader, selection: ExportSelection): Promise<string> {
   const subjects = rankSubjects(await listSubjects(reader));
   const context = {
     students: await listStudents(reader),
@@ -29,7 +29,7 @@ export async function buildLogsCsv(reader: Reader, selection: LogSelection): Pro
 }
 
 /** The first to last logged date of each month that has a selected log. */
-async function listLoggedMonths(reader: Reader, selection: LogSelection): Promise<DateRange[]> {
+async function listLoggedMonths(reader: Reader, selection: ExportSelection): Promise<DateRange[]> {
   const datesByMonth = groupBy(await listLogDates(reader, selection), getMonthKey);
   return [...datesByMonth.values()].flatMap((dates) => getEnclosingRange(dates) ?? []);
 }

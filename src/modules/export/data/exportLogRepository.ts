@@ -9,16 +9,19 @@ import type { LocalDate } from "@/lib/localDate";
 import {
   compareByDateAndSubject,
   type ExportLog,
-  type LogSelection,
+  type ExportSelection,
   type RankedSubject,
 } from "../model/exportLog";
 
-export async function countLogs(reader: Reader, selection: LogSelection): Promise<number> {
+export async function countLogs(reader: Reader, selection: ExportSelection): Promise<number> {
   return reader.$count(activityLogs, matchSelection(selection));
 }
 
 /** The distinct dates of the selected logs, ascending. */
-export async function listLogDates(reader: Reader, selection: LogSelection): Promise<LocalDate[]> {
+export async function listLogDates(
+  reader: Reader,
+  selection: ExportSelection,
+): Promise<LocalDate[]> {
   const rows = await reader
     .selectDistinct({ date: activityLogs.date })
     .from(activityLogs)
@@ -30,7 +33,7 @@ export async function listLogDates(reader: Reader, selection: LogSelection): Pro
 /** Ordered by date, subject name and creation time. */
 export async function listExportLogs(
   reader: Reader,
-  selection: LogSelection,
+  selection: ExportSelection,
   subjects: readonly RankedSubject[],
 ): Promise<ExportLog[]> {
   const rows = await reader
@@ -54,7 +57,7 @@ export async function listExportLogs(
   return logs.sort(compareByDateAndSubject);
 }
 
-function matchSelection({ range, studentIds }: LogSelection): SQL | undefined {
+function matchSelection({ range, studentIds }: ExportSelection): SQL | undefined {
   return and(
     inArray(activityLogs.studentId, studentIds),
     between(activityLogs.date, range.startDate, range.endDate),

@@ -8,7 +8,7 @@ import { listDailyTotals } from "@/modules/progress/data/totalsRepository";
 import { listSchoolYears } from "@/modules/schoolYears/data/schoolYearRepository";
 import { listStudents } from "@/modules/students/data/studentRepository";
 
-import type { LogSelection } from "../model/exportLog";
+import type { ExportSelection } from "../model/exportLog";
 import type { ExportFormat, ExportOptions } from "../model/exportPeriod";
 import type { ExportPreview } from "../model/exportPreview";
 import { markSchoolDays, sumAttendance } from "../model/report";
@@ -27,7 +27,7 @@ export async function loadExportOptions(reader: Reader): Promise<ExportOptions> 
 export async function loadExportPreview(
   reader: Reader,
   format: ExportFormat,
-  selection: LogSelection,
+  selection: ExportSelection,
 ): Promise<ExportPreview> {
   const logCount = await countLogs(reader, selection);
   if (format === "csv") return { format, logCount };

@@ -4,7 +4,7 @@ import type { ActivityLog } from "@/modules/logs/model/activityLog";
 import type { Subject } from "@/modules/subjects/model/subject";
 
 /** The logs that a CSV or a report holds. */
-export interface LogSelection {
+export interface ExportSelection {
   range: DateRange;
   studentIds: readonly string[];
 }

@@ -5,7 +5,7 @@ import { type DailyTotal, isSchoolDay, type SubjectTotal } from "@/modules/progr
 import { findYearContaining, type SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 import type { SubjectType } from "@/modules/subjects/model/subject";
 
-import type { ExportLog, LogSelection, RankedSubject } from "./exportLog";
+import type { ExportLog, ExportSelection, RankedSubject } from "./exportLog";
 import { getMonthKey } from "./monthKey";
 
 /** In print order. */
@@ -23,7 +23,7 @@ export interface ReportNames {
   parentName: string;
 }
 
-export interface ReportRequest extends LogSelection, ReportNames {
+export interface ReportRequest extends ExportSelection, ReportNames {
   quarterNumber: number | null;
   sections: readonly ReportSection[];
   preparedDate: LocalDate;

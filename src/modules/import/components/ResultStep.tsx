@@ -13,28 +13,28 @@ import type { AsyncAction } from "@/hooks/useAsyncAction";
 import { getSaveErrorMessage } from "@/lib/errors";
 import { formatCount } from "@/lib/numberFormat";
 
+import type { ImportChange } from "../model/importChange";
 import type { ImportPreview } from "../model/importPreview";
-import type { ImportReceipt } from "../model/importReceipt";
 import { formatCreatedRecords, formatTotals } from "../model/summaryText";
 import { SkippedGroupList } from "./SkippedGroupList";
 
 interface ResultStepProps {
   fileName: string;
   preview: ImportPreview;
-  receipt: ImportReceipt;
-  undo: AsyncAction<ImportReceipt>;
+  change: ImportChange;
+  undo: AsyncAction<ImportChange>;
   onPickFile: () => void;
 }
 
 export function ResultStep({
   fileName,
   preview,
-  receipt,
+  change,
   undo,
   onPickFile,
 }: ResultStepProps): ReactElement {
-  const headline = `${formatCount(receipt.logIds.length, "log")} imported`;
-  const createdRecords = formatCreatedRecords(receipt);
+  const headline = `${formatCount(change.logIds.length, "log")} imported`;
+  const createdRecords = formatCreatedRecords(change);
   const isUndoing = undo.status === "pending";
   useAnnouncement(headline);
 
@@ -56,7 +56,7 @@ export function ResultStep({
           icon="arrow-undo"
           isSmall
           isBusy={isUndoing}
-          onPress={() => undo.run(receipt)}
+          onPress={() => undo.run(change)}
         />
         {undo.status === "error" && (
           <Notice tone="danger" message={getSaveErrorMessage(undo.error)} />

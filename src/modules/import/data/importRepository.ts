@@ -20,7 +20,7 @@ import { createSubject } from "@/modules/subjects/data/subjectRepository";
 import { createSubjectType } from "@/modules/subjects/data/subjectTypeRepository";
 import { pickUnusedColor } from "@/modules/subjects/model/subject";
 
-import type { ImportReceipt } from "../model/importReceipt";
+import type { ImportChange } from "../model/importChange";
 import type { ImportPlan } from "../model/plan/buildImportPlan";
 import { findImportBlocker } from "../model/plan/findImportBlocker";
 import { listGradesIn } from "../model/plan/gradePeriods";
@@ -33,7 +33,7 @@ export async function importSpreadsheet(
   transaction: Transaction,
   request: ImportRequest,
   onProgress?: ProgressListener,
-): Promise<ImportReceipt> {
+): Promise<ImportChange> {
   const plan = await loadImportPlan(transaction, request);
   const blocker = findImportBlocker(plan);
   if (blocker)

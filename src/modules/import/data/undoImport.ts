@@ -15,13 +15,13 @@ import { TABLES } from "@/database/tables";
 import { revertLogChange } from "@/modules/logs/data/logRepository";
 import { deleteSchoolYear } from "@/modules/schoolYears/data/schoolYearRepository";
 
-import type { ImportReceipt } from "../model/importReceipt";
+import type { ImportChange } from "../model/importChange";
 
 /** Deletes what the import created, except records that data added since depends on. */
-export async function undoImport(transaction: Transaction, receipt: ImportReceipt): Promise<void> {
-  await revertLogChange(transaction, { addedLogIds: receipt.logIds, removedLogs: [] });
+export async function undoImport(transaction: Transaction, change: ImportChange): Promise<void> {
+  await revertLogChange(transaction, { addedLogIds: change.logIds, removedLogs: [] });
 
-  for (const { studentId, schoolYearId, gradeLevel } of receipt.studentGrades) {
+  for (const { studentId, schoolYearId, gradeLevel } of change.studentGrades) {
     await transaction
       .delete(studentGrades)
       .where(
@@ -34,13 +34,13 @@ export async function undoImport(transaction: Transaction, receipt: ImportReceip
   }
   await transaction
     .delete(students)
-    .where(isUnreferenced(transaction, students.id, receipt.studentIds));
+    .where(isUnreferenced(transaction, students.id, change.studentIds));
   await transaction
     .delete(subjects)
-    .where(isUnreferenced(transaction, subjects.id, receipt.subjectIds));
+    .where(isUnreferenced(transaction, subjects.id, change.subjectIds));
   await transaction
     .delete(subjectTypes)
-    .where(isUnreferenced(transaction, subjectTypes.id, receipt.subjectTypeIds));
+    .where(isUnreferenced(transaction, subjectTypes.id, change.subjectTypeIds));
 
   // A log belongs to a year by its date, not by a foreign key.
   const laterLogs = transaction
@@ -49,14 +49,14 @@ export async function undoImport(transaction: Transaction, receipt: ImportReceip
     .where(
       and(
         between(activityLogs.date, schoolYears.startDate, schoolYears.endDate),
-        gte(activityLogs.createdAt, receipt.finishedAt),
+        gte(activityLogs.createdAt, change.finishedAt),
       ),
     );
   const unusedYears = await transaction
     .select()
     .from(schoolYears)
     .where(
-      and(isUnreferenced(transaction, schoolYears.id, receipt.schoolYearIds), notExists(laterLogs)),
+      and(isUnreferenced(transaction, schoolYears.id, change.schoolYearIds), notExists(laterLogs)),
     );
   for (const { id } of unusedYears) await deleteSchoolYear(transaction, id);
 }

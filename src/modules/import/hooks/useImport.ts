@@ -8,18 +8,18 @@ import type { AsyncAction } from "@/hooks/useAsyncAction";
 
 import { importSpreadsheet } from "../data/importRepository";
 import { undoImport } from "../data/undoImport";
+import type { ImportChange } from "../model/importChange";
 import type { ImportChoices } from "../model/importChoices";
 import type { ImportPreview } from "../model/importPreview";
-import type { ImportReceipt } from "../model/importReceipt";
 import type { Table } from "../model/table/table";
 
 interface ImportState {
   /** Takes the preview that the parent confirmed. */
   write: AsyncAction<ImportPreview>;
-  undo: AsyncAction<ImportReceipt>;
+  undo: AsyncAction<ImportChange>;
   progressPercent: number;
   /** Null before the import and after its undo. */
-  result: { preview: ImportPreview; receipt: ImportReceipt } | null;
+  result: { preview: ImportPreview; change: ImportChange } | null;
 }
 
 export function useImport(table: Table, choices: ImportChoices): ImportState {
@@ -33,8 +33,8 @@ export function useImport(table: Table, choices: ImportChoices): ImportState {
         setProgressPercent(Math.floor((insertedRowCount * 100) / logCount)),
       ),
     {
-      onSuccess(receipt, preview) {
-        setResult({ preview, receipt });
+      onSuccess(change, preview) {
+        setResult({ preview, change });
         setProgressPercent(0);
       },
       onError: () => setProgressPercent(0),

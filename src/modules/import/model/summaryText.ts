@@ -4,8 +4,8 @@ import { getNameKey } from "@/lib/names";
 import { formatCount } from "@/lib/numberFormat";
 
 import { SKIP_REASONS } from "./entries/skippedRow";
+import type { ImportChange } from "./importChange";
 import type { ImportPreview } from "./importPreview";
-import type { ImportReceipt } from "./importReceipt";
 import { COLUMN_ROLE_LABELS, isNamedTimeRole } from "./table/columnRoles";
 
 /** The total duration and the dates, or the reason that there are no logs. */
@@ -20,12 +20,12 @@ export function formatTotals({ totalMinutes, range, skippedGroups }: ImportPrevi
 }
 
 /** Example: "Also added: 2 students, 1 subject". Null when the import created only logs. */
-export function formatCreatedRecords(receipt: ImportReceipt): string | null {
+export function formatCreatedRecords(change: ImportChange): string | null {
   const counts = Object.entries({
-    student: receipt.studentIds,
-    subject: receipt.subjectIds,
-    "subject type": receipt.subjectTypeIds,
-    "school year": receipt.schoolYearIds,
+    student: change.studentIds,
+    subject: change.subjectIds,
+    "subject type": change.subjectTypeIds,
+    "school year": change.schoolYearIds,
   }).flatMap(([recordName, ids]) => (ids.length > 0 ? formatCount(ids.length, recordName) : []));
   return counts.length > 0 ? `Also added: ${counts.join(", ")}` : null;
 }

@@ -21,7 +21,7 @@ export interface HistoryPage {
  * Returns the newest MINIMUM_PAGE_SIZE matches before beforeDate, plus the remaining matches of the
  * oldest date among them. A date never spans pages, so its total and its selection are complete.
  */
-export async function getHistoryPage(
+export async function loadHistoryPage(
   reader: Reader,
   filters: HistoryFilters,
   beforeDate: LocalDate | null,

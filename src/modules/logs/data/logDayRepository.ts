@@ -48,7 +48,7 @@ export async function loadLogDay(
   };
 }
 
-export async function getFamilyDayStatus(
+export async function loadFamilyDayStatus(
   reader: Reader,
   { studentIds, scheduleItems, date }: FamilyDayInput,
 ): Promise<FamilyDayStatus> {

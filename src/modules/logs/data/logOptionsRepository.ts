@@ -6,7 +6,7 @@ import { listSubjectTypes } from "@/modules/subjects/data/subjectTypeRepository"
 
 import type { LogOptions } from "../model/logOptions";
 
-export async function getLogOptions(reader: Reader): Promise<LogOptions> {
+export async function loadLogOptions(reader: Reader): Promise<LogOptions> {
   return {
     students: await listStudents(reader),
     subjects: await listSubjects(reader),

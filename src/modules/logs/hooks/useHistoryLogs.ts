@@ -8,7 +8,7 @@ import {
 import { useDatabase } from "@/database/DatabaseProvider";
 import type { LocalDate } from "@/lib/localDate";
 
-import { getHistoryPage, type HistoryPage } from "../data/historyRepository";
+import { loadHistoryPage, type HistoryPage } from "../data/historyRepository";
 import type { ActivityLog } from "../model/activityLog";
 import type { HistoryFilters } from "../model/historyFilters";
 
@@ -18,7 +18,7 @@ export function useHistoryLogs(filters: HistoryFilters): UseInfiniteQueryResult<
   return useInfiniteQuery({
     queryKey: ["historyLogs", filters],
     queryFn: ({ pageParam }) =>
-      database.read((reader) => getHistoryPage(reader, filters, pageParam)),
+      database.read((reader) => loadHistoryPage(reader, filters, pageParam)),
     initialPageParam: null as LocalDate | null,
     getNextPageParam: (lastPage) => lastPage.nextBeforeDate,
     placeholderData: keepPreviousData,

@@ -2,9 +2,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useDatabaseQuery } from "@/database/useDatabaseQuery";
 
-import { getLogOptions } from "../data/logOptionsRepository";
+import { loadLogOptions } from "../data/logOptionsRepository";
 import type { LogOptions } from "../model/logOptions";
 
 export function useLogOptions(): UseQueryResult<LogOptions> {
-  return useDatabaseQuery(["logOptions"], getLogOptions);
+  return useDatabaseQuery(["logOptions"], loadLogOptions);
 }

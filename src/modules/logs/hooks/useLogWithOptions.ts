@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useDatabaseQuery } from "@/database/useDatabaseQuery";
 
-import { getLogOptions } from "../data/logOptionsRepository";
+import { loadLogOptions } from "../data/logOptionsRepository";
 import { findLog } from "../data/logRepository";
 import type { ActivityLog } from "../model/activityLog";
 import type { LogOptions } from "../model/logOptions";
@@ -15,6 +15,6 @@ export interface LogWithOptions {
 export function useLogWithOptions(logId: string): UseQueryResult<LogWithOptions | null> {
   return useDatabaseQuery(["logWithOptions", logId], async (reader) => {
     const log = await findLog(reader, logId);
-    return log && { log, options: await getLogOptions(reader) };
+    return log && { log, options: await loadLogOptions(reader) };
   });
 }

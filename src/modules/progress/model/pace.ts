@@ -7,7 +7,7 @@ import type { PlannedDays } from "./plannedDays";
 const TOLERANCE_DAY_COUNT = 5;
 
 /** Values are unrounded and in the unit of the goal's targetValue. */
-export interface Pace {
+interface Pace {
   /** `short` is a goal that was not reached by the end of the year. */
   status: "reached" | "onPace" | "behind" | "short";
   /** 0 unless status is `behind` or `short`. */

@@ -1,8 +1,7 @@
-import { showToast } from "@/components/feedback/toast";
+import { showSaveErrorToast } from "@/components/feedback/showSaveErrorToast";
+import { useUndoToast } from "@/components/feedback/useUndoToast";
 import { useDatabaseWrite } from "@/database/useDatabaseWrite";
 import type { AsyncAction } from "@/hooks/useAsyncAction";
-import { getSaveErrorMessage } from "@/lib/errors";
-import { useUndoToast } from "@/modules/logs/hooks/useUndoToast";
 import { setStudentArchived } from "@/modules/students/data/studentRepository";
 
 /** run(true) archives the student and run(false) restores. A toast reports the outcome. */
@@ -16,7 +15,7 @@ export function useArchiveStudent(studentId: string): AsyncAction<boolean> {
         showUndoToast(isArchived ? "Student archived" : "Student restored", (transaction) =>
           setStudentArchived(transaction, studentId, !isArchived),
         ),
-      onError: (error) => showToast(getSaveErrorMessage(error), { isError: true }),
+      onError: showSaveErrorToast,
     },
   );
 }

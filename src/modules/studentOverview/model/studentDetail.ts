@@ -37,7 +37,7 @@ export interface YearGrade extends StudentGrade {
   schoolYearName: string;
 }
 
-export interface LoggedSubject extends Subject {
+interface LoggedSubject extends Subject {
   totalMinutes: number;
 }
 

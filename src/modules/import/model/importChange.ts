@@ -1,7 +1,7 @@
 import type { StudentGrade } from "@/modules/students/model/studentGrade";
 
 /** Everything that one import created, sufficient to undo it. */
-export interface ImportReceipt {
+export interface ImportChange {
   /** An ISO timestamp. Logs created from then on are not the import's. */
   finishedAt: string;
   logIds: string[];

@@ -1,1 +1,0 @@
-export { useUndoToast } from "@/components/feedback/useUndoToast";
