@@ -2,7 +2,7 @@ import type { DatabaseConnection } from "./connection";
 import initialMigration from "./migrations/0000_initial.sql";
 import { runTransaction } from "./runTransaction";
 
-/** Append only. Applying the migration at index N sets user_version to N + 1. */
+/** Never edit a released one. Applying the migration at index N sets user_version to N + 1. */
 export const MIGRATIONS: readonly string[] = [initialMigration];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

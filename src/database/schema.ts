@@ -226,11 +226,12 @@ export const activityLogs = sqliteTable(
     updatedAt: text("updated_at").notNull(),
   },
   (table) => [
-    // Covering index for every per-student sum over a date range.
-    index("activity_logs_student_totals").on(
+    // Covering indexes in GROUP BY order, so sums by date and by subject need no sort.
+    index("activity_logs_daily_totals").on(table.studentId, table.date, table.durationMinutes),
+    index("activity_logs_subject_totals").on(
       table.studentId,
-      table.date,
       table.subjectId,
+      table.date,
       table.isAway,
       table.durationMinutes,
     ),

@@ -16,8 +16,14 @@ export function isLocalDate(text: string): boolean {
   return localDateSchema.safeParse(text).success;
 }
 
+/** Avoids dayjs's format, whose validity check builds a full date string on every call. */
 export function toLocalDate(instant: Date | dayjs.Dayjs): LocalDate {
-  return dayjs(instant).format("YYYY-MM-DD");
+  const date = dayjs(instant);
+  return `${padNumber(date.year(), 4)}-${padNumber(date.month() + 1, 2)}-${padNumber(date.date(), 2)}`;
+}
+
+function padNumber(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, "0");
 }
 
 export function getToday(): LocalDate {
@@ -57,7 +63,7 @@ export function listDates(range: DateRange): LocalDate[] {
   for (const { startDate, endDate } of splitIntoMonths(range)) {
     const monthPrefix = startDate.slice(0, 8);
     for (let day = Number(startDate.slice(8)); day <= Number(endDate.slice(8)); day += 1) {
-      dates.push(monthPrefix + String(day).padStart(2, "0"));
+      dates.push(monthPrefix + padNumber(day, 2));
     }
   }
   return dates;

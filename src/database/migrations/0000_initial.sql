@@ -17,7 +17,8 @@ CREATE TABLE `activity_logs` (
 	CONSTRAINT "source_enum" CHECK("activity_logs"."source" IN ('manual', 'schedule'))
 );
 --> statement-breakpoint
-CREATE INDEX `activity_logs_student_totals` ON `activity_logs` (`student_id`,`date`,`subject_id`,`is_away`,`duration_minutes`);--> statement-breakpoint
+CREATE INDEX `activity_logs_daily_totals` ON `activity_logs` (`student_id`,`date`,`duration_minutes`);--> statement-breakpoint
+CREATE INDEX `activity_logs_subject_totals` ON `activity_logs` (`student_id`,`subject_id`,`date`,`is_away`,`duration_minutes`);--> statement-breakpoint
 CREATE INDEX `activity_logs_keyset` ON `activity_logs` (`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `activity_logs_subject` ON `activity_logs` (`subject_id`,`date`);--> statement-breakpoint
 CREATE TABLE `days_off` (

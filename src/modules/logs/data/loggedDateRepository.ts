@@ -12,7 +12,7 @@ interface StudentLogDates {
   loggedDates: Set<LocalDate>;
 }
 
-/** One row per student. Both subqueries read only the index activity_logs_student_totals. */
+/** One row per student. Both subqueries read only the index activity_logs_daily_totals. */
 export function listStudentLogDates(
   reader: Reader,
   studentIds: readonly string[],

@@ -1,7 +1,7 @@
 import { and, between, count, eq, gte, inArray, type SQL, sql, sum } from "drizzle-orm";
 
 import type { Reader } from "@/database/database";
-import { activityLogs, subjects } from "@/database/schema";
+import { activityLogs, students, subjects } from "@/database/schema";
 import type { DateRange } from "@/lib/localDate";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 
@@ -9,31 +9,34 @@ import { type DailyTotal, getSchoolDayThreshold, type SubjectTotal } from "../mo
 
 const totalMinutes = sum(activityLogs.durationMinutes).mapWith(Number);
 
-/** Groups by subjectId first, because SQLite sorts faster when the first key has fewer ties. */
+/** CROSS JOIN fixes the join order: one scan of activity_logs_subject_totals for each group. */
 export function listSubjectTotals(
   reader: Reader,
   studentIds: readonly string[],
-  range: DateRange,
+  { startDate, endDate }: DateRange,
 ): Promise<SubjectTotal[]> {
-  // Runs once per group, where a join would look up the subject once per log.
-  const typeIdQuery = reader
-    .select({ typeId: subjects.typeId })
-    .from(subjects)
-    .where(eq(subjects.id, activityLogs.subjectId));
-
   return reader
     .select({
-      studentId: activityLogs.studentId,
-      subjectId: activityLogs.subjectId,
-      typeId: sql<string>`${typeIdQuery}`,
+      studentId: students.id,
+      subjectId: subjects.id,
+      typeId: subjects.typeId,
       totalMinutes,
       homeMinutes: sum(
         sql`iif(${activityLogs.isAway}, 0, ${activityLogs.durationMinutes})`,
       ).mapWith(Number),
     })
-    .from(activityLogs)
-    .where(matchLogs(studentIds, range))
-    .groupBy(activityLogs.subjectId, activityLogs.studentId);
+    .from(students)
+    .crossJoin(subjects)
+    .crossJoin(activityLogs)
+    .where(
+      and(
+        inArray(students.id, studentIds),
+        eq(activityLogs.studentId, students.id),
+        eq(activityLogs.subjectId, subjects.id),
+        between(activityLogs.date, startDate, endDate),
+      ),
+    )
+    .groupBy(students.id, subjects.id);
 }
 
 /** One row for each student and date that has a log, in date order within a student. */
@@ -70,7 +73,7 @@ export async function countSchoolDays(
   return new Map(rows.map(({ studentId, dayCount }) => [studentId, dayCount]));
 }
 
-/** Naming the students lets SQLite read only the covering index activity_logs_student_totals. */
+/** Naming the students lets SQLite read only the covering index activity_logs_daily_totals. */
 function matchLogs(
   studentIds: readonly string[],
   { startDate, endDate }: DateRange,
