@@ -6,7 +6,7 @@ import {
 } from "@tanstack/react-query";
 
 import type { Reader } from "./database";
-import { useDatabase } from "./DatabaseProvider";
+import { useRouteQueryOptions } from "./useRouteQueryOptions";
 
 interface DatabaseQueryOptions {
   /** Returns the result of the previous queryKey while the next one loads. */
@@ -22,10 +22,10 @@ export function useDatabaseQuery<T>(
   operation: (reader: Reader) => Promise<T>,
   { isPreviousDataKept = false }: DatabaseQueryOptions = {},
 ): UseQueryResult<T> {
-  const database = useDatabase();
+  const { routeQueryKey, read } = useRouteQueryOptions(queryKey);
   return useQuery({
-    queryKey,
-    queryFn: () => database.read(operation),
+    queryKey: routeQueryKey,
+    queryFn: () => read(operation),
     placeholderData: isPreviousDataKept ? keepPreviousData : undefined,
   });
 }

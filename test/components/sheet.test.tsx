@@ -25,7 +25,7 @@ test("hides the screen beneath it from screen readers", async () => {
 test("closes on hardware Back on Android only", async () => {
   const { backHandler } = await openPresetSheet();
 
-  await act(async () => backHandler?.({}));
+  await act(async () => backHandler?.({ type: "hardwareBackPress", timeStamp: 0 }));
 
   expect(querySheetTitle() === null).toBe(Platform.OS === "android");
 });

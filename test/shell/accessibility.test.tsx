@@ -30,7 +30,7 @@ function listPressables() {
 test.each(ROUTE_PATTERNS)("every pressable on %s has a role and a name", async (routePattern) => {
   const database = await createTestDatabase(seedSampleFamily);
   const { activityLogs } = await database.readTables();
-  const ids = {
+  const ids: Record<string, string> = {
     studentId: "ada",
     subjectId: "math",
     schoolYearId: "current",

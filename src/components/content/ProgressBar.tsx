@@ -32,6 +32,7 @@ export function ProgressBar({ label, percent, color = "primary" }: ProgressBarPr
       <Bar
         progress={filledPercent / 100}
         animated={!isMotionReduced}
+        useNativeDriver
         width={null}
         height={BAR_HEIGHT}
         borderRadius={BAR_HEIGHT / 2}

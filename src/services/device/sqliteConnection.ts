@@ -1,21 +1,30 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 
 import type { DatabaseConnection } from "@/database/connection";
 import { ignoreError } from "@/lib/errors";
 
+const MAXIMUM_CACHED_STATEMENT_COUNT = 200;
+
 export async function openSqliteConnection(databaseName: string): Promise<DatabaseConnection> {
   // Reopening a cached connection can crash on Android.
   const database = await openDatabaseAsync(databaseName, { useNewConnection: true });
+  // Reusing a prepared SELECT saves two of its four native calls. closeAsync finalizes these.
+  const idleStatements = new Map<string, SQLiteStatement>();
 
   return {
     async executeStatement(sql, parameters = []) {
-      const statement = await database.prepareAsync(sql);
+      const statement = idleStatements.get(sql) ?? (await database.prepareAsync(sql));
+      idleStatements.delete(sql);
       try {
         const result = await statement.executeForRawResultAsync(parameters);
-        return await result.getAllAsync();
+        const rows = await result.getAllAsync();
+        if (sql.startsWith("select") && idleStatements.size < MAXIMUM_CACHED_STATEMENT_COUNT) {
+          idleStatements.set(sql, statement);
+        }
+        return rows;
       } finally {
         // finalizeAsync rejects again after a failed statement, which would replace the cause.
-        await statement.finalizeAsync().catch(ignoreError);
+        if (!idleStatements.has(sql)) await statement.finalizeAsync().catch(ignoreError);
       }
     },
     close: () => database.closeAsync(),

@@ -15,7 +15,7 @@ async function openMockConnection() {
     prepareAsync: jest.fn().mockResolvedValue(statement),
   };
   jest.mocked(openDatabaseAsync).mockResolvedValue(database as SQLiteDatabase);
-  return { connection: await openSqliteConnection("test.db"), statement };
+  return { connection: await openSqliteConnection("test.db"), database, statement };
 }
 
 test("opens a new connection rather than a cached one", async () => {
@@ -33,10 +33,30 @@ test("executes once with the parameters and returns rows as arrays", async () =>
   expect(rows).toEqual([["Ada", "Math"]]);
 });
 
-test("finalizes the statement", async () => {
-  const { connection, statement } = await openMockConnection();
+test("prepares a repeated SELECT once", async () => {
+  const { connection, database } = await openMockConnection();
+
+  await connection.executeStatement("select ?", [1]);
+  await connection.executeStatement("select ?", [2]);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+test("prepares a cached SELECT again after it fails", async () => {
+  const { connection, database, statement } = await openMockConnection();
+  await connection.executeStatement("select 1");
+  statement.executeForRawResultAsync.mockRejectedValueOnce(new Error("SQLITE_IOERR"));
+  await Promise.allSettled([connection.executeStatement("select 1")]);
 
   await connection.executeStatement("select 1");
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(2);
+});
+
+test("finalizes a statement that is not a SELECT", async () => {
+  const { connection, statement } = await openMockConnection();
+
+  await connection.executeStatement("COMMIT");
 
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });

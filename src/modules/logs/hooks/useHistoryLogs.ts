@@ -5,7 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 
-import { useDatabase } from "@/database/DatabaseProvider";
+import { useRouteQueryOptions } from "@/database/useRouteQueryOptions";
 import type { LocalDate } from "@/lib/localDate";
 
 import { loadHistoryPage, type HistoryPage } from "../data/historyRepository";
@@ -14,11 +14,10 @@ import type { HistoryFilters } from "../model/historyFilters";
 
 /** The logs of every page loaded so far. Keeps the previous logs while changed filters load. */
 export function useHistoryLogs(filters: HistoryFilters): UseInfiniteQueryResult<ActivityLog[]> {
-  const database = useDatabase();
+  const { routeQueryKey, read } = useRouteQueryOptions(["historyLogs", filters]);
   return useInfiniteQuery({
-    queryKey: ["historyLogs", filters],
-    queryFn: ({ pageParam }) =>
-      database.read((reader) => loadHistoryPage(reader, filters, pageParam)),
+    queryKey: routeQueryKey,
+    queryFn: ({ pageParam }) => read((reader) => loadHistoryPage(reader, filters, pageParam)),
     initialPageParam: null as LocalDate | null,
     getNextPageParam: (lastPage) => lastPage.nextBeforeDate,
     placeholderData: keepPreviousData,
