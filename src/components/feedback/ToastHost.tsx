@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { makeStyles } from "@/theme/makeStyles";
@@ -9,7 +10,7 @@ import { Icon } from "../content/Icon";
 import { Text } from "../content/Text";
 import { Touchable } from "../controls/Touchable";
 import { useTabBarLayout } from "../navigation/useTabBarLayout";
-import { MINIMUM_FOOTER_HEIGHT } from "../screens/Footer";
+import { useFocusedFooterStore } from "../screens/focusedFooterStore";
 import type { ToastOptions } from "./toast";
 
 const TOAST_CONFIG: ToastConfig = {
@@ -21,12 +22,15 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { contentInset } = useTabBarLayout();
+  const insets = useSafeAreaInsets();
+  const footerOffset = useFocusedFooterStore((state) => state.footerHeight) + spacing.sm;
+
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={contentInset}
-      keyboardOffset={MINIMUM_FOOTER_HEIGHT + spacing.sm}
+      bottomOffset={Math.max(contentInset, insets.bottom + footerOffset)}
+      keyboardOffset={footerOffset}
     />
   );
 }

@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useIsFocused } from "expo-router";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type LayoutChangeEvent, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { makeStyles } from "@/theme/makeStyles";
 import { sizes, spacing } from "@/theme/tokens";
 
+import { useFocusedFooterStore } from "./focusedFooterStore";
 import { layoutStyles } from "./layoutStyles";
 
 /** The height of a footer with one button, excluding the bottom inset. */
@@ -21,14 +23,25 @@ interface FooterProps {
 export function Footer({ onHeightChange, children }: FooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    useFocusedFooterStore.setState({ footerHeight });
+    return () => useFocusedFooterStore.setState({ footerHeight: 0 });
+  }, [isFocused, footerHeight]);
+
+  function updateHeight(event: LayoutChangeEvent): void {
+    const height = Math.round(event.nativeEvent.layout.height);
+    setFooterHeight(height);
+    onHeightChange(height);
+  }
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        <View
-          style={[layoutStyles.column, styles.content]}
-          onLayout={(event) => onHeightChange(Math.round(event.nativeEvent.layout.height))}
-        >
+        <View style={[layoutStyles.column, styles.content]} onLayout={updateHeight}>
           {children}
         </View>
       </View>
