@@ -1,5 +1,5 @@
-// Workers inherit TZ. The default zone has daylight saving time and lies west of UTC.
-process.env.TZ = process.env.TEST_TIME_ZONE ?? "America/Chicago";
+// Workers inherit TZ. This zone has daylight saving time and lies west of UTC.
+process.env.TZ = "America/Chicago";
 
 /** @param {"ios" | "android"} platform */
 function buildProject(platform) {
