@@ -14,6 +14,8 @@ import { spacing } from "@/theme/tokens";
 
 import type { StudentSummary } from "../model/dashboard";
 
+const NAME_LINE_LIMIT = 3;
+
 /** Opens the student's detail screen. */
 export function StudentCardHeader({ student, progress }: StudentSummary): ReactElement {
   const grade = formatGradeLevel(student.gradeLevel);
@@ -38,7 +40,9 @@ export function StudentCardHeader({ student, progress }: StudentSummary): ReactE
       <StudentAvatar student={student} />
       <View style={styles.content}>
         <View style={styles.text}>
-          <Text variant="section">{student.name}</Text>
+          <Text variant="section" numberOfLines={NAME_LINE_LIMIT}>
+            {student.name}
+          </Text>
           <Text variant="secondary">{subtitle}</Text>
         </View>
         {pace && <PaceBadge pace={pace} />}

@@ -38,7 +38,7 @@ export function BackfillEmptyState({
       <EmptyState
         icon="calendar"
         title="No school year yet"
-        message="Add one to see which of its days aren't logged."
+        message="Add one to see which days still need logging."
         action={{ label: "Add a school year", onPress: () => router.navigate("/school-years/new") }}
       />
     );
@@ -48,7 +48,7 @@ export function BackfillEmptyState({
       <EmptyState
         icon="calendar"
         title="No weekly schedule yet"
-        message="With a schedule, you can log earlier days all at once."
+        message="Add one to log earlier days all at once."
         action={{
           label: "Add a schedule",
           onPress: () =>

@@ -8,7 +8,6 @@ import { ChoiceRow } from "@/components/rows/ChoiceRow";
 import { layoutStyles } from "@/components/screens/layoutStyles";
 import { useToday } from "@/hooks/TodayProvider";
 import { sumBy, toggleItem } from "@/lib/collections";
-import { formatLongDate } from "@/lib/dateFormat";
 import { formatDuration } from "@/lib/duration";
 import type { LocalDate } from "@/lib/localDate";
 import { formatCount } from "@/lib/numberFormat";
@@ -16,11 +15,12 @@ import type { Student } from "@/modules/students/model/student";
 import { spacing } from "@/theme/tokens";
 
 import type { Backfill, BackfillDay } from "../model/backfill";
+import { formatDateTitle } from "../model/formatDateTitle";
 
 interface BackfillListProps {
   backfill: Backfill;
   selectedDates: readonly LocalDate[];
-  header: ReactElement;
+  header: ReactElement | null;
   emptyState: ReactElement;
   onChangeSelection: Dispatch<SetStateAction<LocalDate[]>>;
 }
@@ -82,7 +82,7 @@ function SelectAllRow({ days, selectedDates, onChangeSelection }: SelectAllRowPr
   return (
     <>
       <Text variant="secondary" style={styles.instructions}>
-        Log from the schedule, or mark as days off.
+        Pick days to log as scheduled or mark as off.
       </Text>
       <CardSegment isFirst isLast={false}>
         <ChoiceRow
@@ -118,7 +118,7 @@ function DayRow({ day, students, isChecked, isLast, onToggle }: DayRowProps): Re
       <CardSegment isFirst={false} isLast={isLast}>
         <ChoiceRow
           role="checkbox"
-          title={formatLongDate(day.date, today)}
+          title={formatDateTitle(day.date, today)}
           subtitle={`${formatStudentNames(day, students)} · ${formatDuration(day.scheduledMinutes)}`}
           isChecked={isChecked}
           onPress={() => onToggle(day.date)}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { SectionHeader } from "@/components/content/SectionHeader";
 import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
@@ -54,6 +55,7 @@ export function DateFilterSheet({
           />
         ))}
       </ChipGroup>
+      <SectionHeader title="Or pick your own" />
       <DateRangeField
         value={customRange}
         errorMessage={isOrderValid ? undefined : DATE_ORDER_ERROR_MESSAGE}

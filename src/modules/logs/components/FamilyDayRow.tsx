@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/content/Card";
 import { Icon } from "@/components/content/Icon";
@@ -28,10 +28,12 @@ export function FamilyDayRow({ status }: { status: FamilyDayStatus }): ReactElem
         style={styles.row}
       >
         <Icon name={isLogged ? "checkmark-circle" : "checkmark-done"} />
-        <Text variant="bodyStrong" color={isLogged ? "primary" : "text"} style={styles.title}>
-          {title}
-        </Text>
-        {value ? <Text variant="secondary">{value}</Text> : null}
+        <View style={styles.content}>
+          <Text variant="bodyStrong" color={isLogged ? "primary" : "text"} style={styles.title}>
+            {title}
+          </Text>
+          {value ? <Text variant="secondary">{value}</Text> : null}
+        </View>
         <Icon name="chevron-forward" size="small" color="secondaryText" />
       </Touchable>
     </Card>
@@ -48,5 +50,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  title: { flex: 1 },
+  // With large text, value wraps beneath title instead of narrowing it.
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  title: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.xs },
 });

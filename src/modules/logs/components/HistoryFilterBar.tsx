@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { IconTile } from "@/components/content/IconTile";
 import { InitialTile } from "@/components/content/InitialTile";
 import { Chip } from "@/components/controls/Chip";
 import { ChipGroup } from "@/components/controls/ChipGroup";
@@ -65,7 +66,11 @@ export function HistoryFilterBar({
       <RecordFilter
         filterName="Type"
         allLabel="All types"
-        choices={options.subjectTypes}
+        allIcon="pricetags"
+        choices={options.subjectTypes.map((subjectType) => ({
+          ...subjectType,
+          leading: <IconTile icon="pricetag" tone="neutral" />,
+        }))}
         selectedId={filters.typeId}
         isStretched={isSingleRow}
         onChange={(typeId) => onChange({ typeId })}

@@ -5,10 +5,11 @@ import { Card } from "@/components/content/Card";
 import { PeriodStepper } from "@/components/controls/PeriodStepper";
 import { DiscardChangesDialog } from "@/components/overlays/DiscardChangesDialog";
 import { useToday } from "@/hooks/TodayProvider";
-import { formatLongDate, getRelativeDayName } from "@/lib/dateFormat";
+import { getRelativeDayName } from "@/lib/dateFormat";
 import { addDays, type LocalDate } from "@/lib/localDate";
 
 import { getMaximumLogDate } from "../model/activityLog";
+import { formatDateTitle } from "../model/formatDateTitle";
 
 interface LogDayStepperProps {
   date: LocalDate;
@@ -39,7 +40,7 @@ export function LogDayStepper({
   return (
     <Card style={styles.card}>
       <PeriodStepper
-        title={formatLongDate(date, today)}
+        title={formatDateTitle(date, today)}
         subtitle={getRelativeDayName(date, today) ?? undefined}
         unitName="day"
         canStepForward={date < getMaximumLogDate(today)}

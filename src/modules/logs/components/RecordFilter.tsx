@@ -13,14 +13,14 @@ interface FilterChoice {
   id: string;
   name: string;
   isArchived?: boolean;
-  leading?: ReactNode;
+  leading: ReactNode;
 }
 
 interface RecordFilterProps {
   filterName: string;
   /** The first row, which clears the filter. */
   allLabel: string;
-  allIcon?: IconName;
+  allIcon: IconName;
   choices: readonly FilterChoice[];
   selectedId: string | null;
   isStretched: boolean;
@@ -60,7 +60,7 @@ export function RecordFilter({
             <ChoiceRow
               role="radio"
               title={allLabel}
-              leading={allIcon && <IconTile icon={allIcon} />}
+              leading={<IconTile icon={allIcon} />}
               isChecked={selectedId === null}
               onPress={() => selectChoice(null)}
             />

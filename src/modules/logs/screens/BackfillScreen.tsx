@@ -51,11 +51,13 @@ export function BackfillScreen(): ReactElement {
             backfill={backfill}
             selectedDates={selectedDates}
             header={
-              <BackfillFilterBar
-                students={backfill.students}
-                filter={filter}
-                onChange={changeFilter}
-              />
+              backfill.schoolYear && (
+                <BackfillFilterBar
+                  students={backfill.students}
+                  filter={filter}
+                  onChange={changeFilter}
+                />
+              )
             }
             emptyState={
               <BackfillEmptyState
