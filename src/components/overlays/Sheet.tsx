@@ -1,7 +1,6 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
+import { View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { makeStyles } from "@/theme/makeStyles";
@@ -14,8 +13,6 @@ import { DiscardChangesDialog } from "./DiscardChangesDialog";
 import { Overlay } from "./Overlay";
 import { SheetBody } from "./SheetBody";
 import { SheetContext } from "./SheetContext";
-
-const SLIDE_IN_ANIMATION = FadeInDown.duration(180);
 
 interface SheetProps {
   title: string;
@@ -42,32 +39,28 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     <>
       <Overlay label={title} onClose={requestClose}>
         <Backdrop onPress={requestClose} />
-        {/* BottomSheet ignores size changes during its own mount animation, such as the footer's. */}
-        <Animated.View entering={SLIDE_IN_ANIMATION} style={styles.container}>
-          <BottomSheet
-            animateOnMount={false}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose={!hasUnsavedChanges}
-            keyboardBlurBehavior="restore"
-            topInset={insets.top + spacing.xl}
-            backgroundComponent={null}
-            handleComponent={SheetHandle}
-            style={[styles.sheet, { marginHorizontal }]}
-            onClose={requestClose}
-          >
-            <SheetBody>
-              <View style={styles.header}>
-                <Text role="heading" variant="title" isCompact style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton icon="close" label="Close" variant="tinted" onPress={requestClose} />
-              </View>
-              <SheetContext value={setHasUnsavedChanges}>{children}</SheetContext>
-            </SheetBody>
-          </BottomSheet>
-        </Animated.View>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.xl}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          style={[styles.sheet, { marginHorizontal }]}
+          onClose={requestClose}
+        >
+          <SheetBody>
+            <View style={styles.header}>
+              <Text role="heading" variant="title" isCompact style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" variant="tinted" onPress={requestClose} />
+            </View>
+            <SheetContext value={setHasUnsavedChanges}>{children}</SheetContext>
+          </SheetBody>
+        </BottomSheet>
       </Overlay>
       {isConfirmingDiscard && (
         <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
@@ -82,7 +75,6 @@ function SheetHandle(): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  container: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
   sheet: {
     borderTopLeftRadius: radii.dialog,
     borderTopRightRadius: radii.dialog,
