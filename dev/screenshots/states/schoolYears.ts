@@ -81,14 +81,14 @@ export const screenStates: ScreenState[] = [
       await pressButtons(page, ["Close", "Back", "Back"]);
     },
   },
+  { name: "years-notice-promotion", ...LIST, prepare: replaceWithNextYear },
   {
-    name: "years-notice-promotion",
+    name: "years-notice-not-started",
     ...LIST,
     async prepare(page) {
-      await addNextYear(page);
-      await pressButtons(page, [/^2026-27/, "Delete school year", "Delete"]);
-      await getButton(page, "Add a school year").waitFor();
-      await getButton(page, "Back").click();
+      await replaceWithNextYear(page);
+      await pressButtons(page, ["Review", "Keep current grades"]);
+      await getButton(page, "Add a year").waitFor();
     },
   },
 ];
@@ -99,6 +99,14 @@ async function pressButtons(page: Page, names: readonly (string | RegExp)[]): Pr
 
 async function addNextYear(page: Page): Promise<void> {
   await pressButtons(page, ["Add a school year", "Save"]);
+}
+
+/** Leaves a future year as the active one and returns to the dashboard. */
+async function replaceWithNextYear(page: Page): Promise<void> {
+  await addNextYear(page);
+  await pressButtons(page, [/^2026-27/, "Delete school year", "Delete"]);
+  await getButton(page, "Add a school year").waitFor();
+  await getButton(page, "Back").click();
 }
 
 async function openNextYear(page: Page): Promise<void> {
