@@ -66,6 +66,21 @@ test("lists logged subjects with the most hours first", async () => {
   expect(texts).toEqual(["Math", "1.5 h", "Art", "0.5 h"]);
 });
 
+test("opens Log Activity from an empty subject list", async () => {
+  const { user } = await renderDetail();
+
+  await user.press(getButton("Log an activity, Nothing logged this year yet"));
+
+  expect(screen.getByRole("heading", { name: "Log Activity" })).toBeVisible();
+});
+
+test("offers no log action in an archived student's empty subject list", async () => {
+  await renderDetail({ students: [buildStudent({ isArchived: true })] });
+
+  expect(screen.getByText("Nothing logged this year")).toBeVisible();
+  expect(screen.queryByText("Log an activity")).toBeNull();
+});
+
 test("summarizes the weekly schedule", async () => {
   await renderDetail({
     scheduleItems: [buildScheduleItem(), buildScheduleItem({ weekday: 3, durationMinutes: 45 })],

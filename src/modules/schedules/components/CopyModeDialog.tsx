@@ -28,10 +28,10 @@ export function CopyModeDialog({
   return (
     <Dialog
       title="Replace or append?"
-      message={`Replace removes anything already on ${targetName}. Append keeps it and adds ${sourceName}'s subjects below.`}
+      message={`Replace removes anything already on ${targetName}. Append keeps it and adds ${sourceName}'s subjects at the end.`}
       actions={[
-        { label: "Replace", isDisabled, onPress: () => onSelect("replace") },
         { label: "Append", variant: "secondary", isDisabled, onPress: () => onSelect("append") },
+        { label: "Replace", variant: "danger", isDisabled, onPress: () => onSelect("replace") },
       ]}
       errorMessage={status === "error" ? getSaveErrorMessage(error) : undefined}
       onCancel={onCancel}

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { Row } from "@/components/rows/Row";
 import { layoutStyles } from "@/components/screens/layoutStyles";
-import { formatDateRange } from "@/lib/dateFormat";
 import type { DateRange } from "@/lib/localDate";
 import type { DayOff } from "@/modules/schoolYears/model/dayOff";
 import { spacing } from "@/theme/tokens";
 
+import { formatWrappingRange } from "../model/formatWrappingRange";
 import { summarizeDayOffLength } from "../model/summaries";
 
 interface DayOffRowProps {
@@ -27,7 +27,7 @@ export function DayOffRow({
   onEdit,
   onDelete,
 }: DayOffRowProps): ReactElement {
-  const dateText = formatDateRange(dayOff);
+  const dateText = formatWrappingRange(dayOff);
   const title = dayOff.name ?? dateText;
   const summary = `${studentName} · ${summarizeDayOffLength(dayOff, schoolYear)}`;
 

@@ -5,9 +5,10 @@ import { Badge } from "@/components/content/Badge";
 import { SummaryCard } from "@/components/content/SummaryCard";
 import { Text } from "@/components/content/Text";
 import { Button } from "@/components/controls/Button";
-import { formatDateRange } from "@/lib/dateFormat";
 import { useActivateSchoolYear } from "@/modules/schoolYears/hooks/useActivateSchoolYear";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
+
+import { formatWrappingRange } from "../model/formatWrappingRange";
 
 export function SchoolYearCard({ schoolYear }: { schoolYear: SchoolYear }): ReactElement {
   const activation = useActivateSchoolYear();
@@ -16,7 +17,7 @@ export function SchoolYearCard({ schoolYear }: { schoolYear: SchoolYear }): Reac
     <SummaryCard
       icon="calendar"
       headline={schoolYear.name}
-      description={formatDateRange(schoolYear)}
+      description={formatWrappingRange(schoolYear)}
     >
       {schoolYear.isActive ? (
         <View style={styles.badge}>

@@ -6,11 +6,12 @@ import { Icon } from "@/components/content/Icon";
 import { IconTile } from "@/components/content/IconTile";
 import { Touchable } from "@/components/controls/Touchable";
 import { buildRowLabel, RowContent } from "@/components/rows/RowContent";
-import { formatDateRange } from "@/lib/dateFormat";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 
+import { formatWrappingRange } from "../model/formatWrappingRange";
+
 export function SchoolYearRow({ schoolYear }: { schoolYear: SchoolYear }): ReactElement {
-  const rowText = { title: schoolYear.name, subtitle: formatDateRange(schoolYear) };
+  const rowText = { title: schoolYear.name, subtitle: formatWrappingRange(schoolYear) };
   const badgeLabel = schoolYear.isActive ? "Active" : undefined;
   const params = { schoolYearId: schoolYear.id };
 

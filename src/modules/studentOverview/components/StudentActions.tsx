@@ -28,7 +28,7 @@ export function StudentActions({ student, logCount }: StudentActionsProps): Reac
           <Row
             icon="archive"
             title="Archive student"
-            subtitle="Leaves the dashboard, keeps every log"
+            subtitle="Hide from the dashboard, keep every log"
             trailing={null}
             onPress={archiveStudent}
           />

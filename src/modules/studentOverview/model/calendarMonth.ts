@@ -45,7 +45,7 @@ export function formatMonthTitle({ startDate }: DateRange, today: LocalDate): st
   return month.format(month.isSame(today, "year") ? "MMMM" : "MMMM YYYY");
 }
 
-/** Example: "13 school days · 2 under 4 h · 1 not logged · 9 off". */
+/** Example: "13 school days · 2 under 4 h · 1 not logged · 9 off". It wraps only between counts. */
 export function formatMonthSummary(
   days: readonly AttendanceDay[],
   minimumDayMinutes: number | null,
@@ -65,7 +65,9 @@ export function formatMonthSummary(
   return [
     formatCount(countDaysWith("schoolDay"), "school day"),
     ...otherCounts.filter(({ count }) => count > 0).map(({ count, label }) => `${count} ${label}`),
-  ].join(" · ");
+  ]
+    .map((countText) => countText.replaceAll(" ", "\u00A0"))
+    .join("\u00A0· ");
 }
 
 /** Example: "Thursday, January 7: school day, 4 h 30 min". */

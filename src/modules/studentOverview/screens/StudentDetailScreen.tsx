@@ -66,7 +66,9 @@ function LowerSections({ detail }: { detail: StudentDetail }): ReactElement {
   return (
     <>
       {activeYear && <GoalPaceSection student={student} progress={activeYear.progress} />}
-      {activeYear && <SubjectHoursSection loggedSubjects={activeYear.loggedSubjects} />}
+      {activeYear && (
+        <SubjectHoursSection student={student} loggedSubjects={activeYear.loggedSubjects} />
+      )}
       <YearGradesSection yearGrades={yearGrades} />
       <StudentActions student={student} logCount={logCount} />
     </>

@@ -29,7 +29,8 @@ export function StudentForm({ title, student, save }: StudentFormProps): ReactEl
         control={form.control}
         name="name"
         label="Name"
-        placeholder="As it should appear on records"
+        placeholder="Your student's name"
+        hint="As it should appear on records."
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={!student}

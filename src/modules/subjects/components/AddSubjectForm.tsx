@@ -54,7 +54,7 @@ export function AddSubjectForm({
       <SubjectTypeField
         control={control}
         subjectTypes={catalog.subjectTypes}
-        hint="Its hours count toward this type's goal."
+        hint="A subject's hours count toward its type's goal."
         onSelect={markTypeChosen}
       />
       <ColorField control={control} />

@@ -39,7 +39,7 @@ export function EditSubjectForm({ title, detail, onDeleted }: EditSubjectFormPro
     <FormScreen title={title} {...status}>
       {subject.isArchived && (
         <Notice
-          tone="neutral"
+          tone="warning"
           icon="archive"
           message="This subject is archived. Its hours still count."
         />

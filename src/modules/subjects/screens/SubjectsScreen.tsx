@@ -20,7 +20,11 @@ export function SubjectsScreen(): ReactElement {
           title={TITLE}
           footer={
             groups.length > 0 && (
-              <Button label="Add subject" onPress={() => router.navigate("/subjects/new")} />
+              <Button
+                label="Add subject"
+                icon="add"
+                onPress={() => router.navigate("/subjects/new")}
+              />
             )
           }
         >
