@@ -17,7 +17,10 @@ export const browserFiles: FileService = {
     filesByName.set(fileName, new Blob([text]));
     return { name: fileName, uri: fileName };
   },
-  readBytes: async (fileName) => new Uint8Array(await getFile(fileName).arrayBuffer()),
+  async readBytes(fileName) {
+    throwIfFaultEnabled("fileRead");
+    return new Uint8Array(await getFile(fileName).arrayBuffer());
+  },
   listFileNames: async () => [...filesByName.keys()],
   deleteFile: async (fileName) => void filesByName.delete(fileName),
 };

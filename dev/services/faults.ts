@@ -4,6 +4,7 @@ export type FaultName =
   | "databaseRead"
   | "databaseWrite"
   | "databaseDelay"
+  | "fileRead"
   | "fileWrite"
   | "mail"
   | "preferences"

@@ -45,6 +45,22 @@ async function openSavedCopies(page: Page): Promise<void> {
   await getButton(page, /^Restore from a backup/).click();
 }
 
+/** A scenario is not persisted, so its records are restored on a fresh install before the reload. */
+async function reopenWithPreferences(
+  page: Page,
+  route: string,
+  preferences: Record<string, string>,
+): Promise<void> {
+  await previewBackupOn(page);
+  await confirmRestore(page);
+  await page.getByText("Records restored").waitFor();
+  await page.evaluate(
+    (json) => localStorage.setItem("preferences", json),
+    JSON.stringify(preferences),
+  );
+  await openPreview(page, { route });
+}
+
 export const screenStates: ScreenState[] = [
   { name: "backup-first", ...SAMPLE_BACKUP },
   { name: "backup-empty", route: "/backup" },
@@ -73,14 +89,17 @@ export const screenStates: ScreenState[] = [
   {
     name: "backup-reminder",
     ...SAMPLE_BACKUP,
+    prepare: (page) => reopenWithPreferences(page, "/", { firstUnbackedChangeDate: "2026-11-01" }),
+  },
+  {
+    name: "backup-outdated",
+    ...SAMPLE_BACKUP,
     async prepare(page) {
-      await previewBackupOn(page);
-      await confirmRestore(page);
-      await page.getByText("Records restored").waitFor();
-      await page.evaluate(() =>
-        localStorage.setItem("preferences", '{"firstUnbackedChangeDate":"2026-11-01"}'),
-      );
-      await openPreview(page);
+      await reopenWithPreferences(page, "/backup", {
+        lastBackupDate: "2026-12-18",
+        firstUnbackedChangeDate: "2026-12-21",
+      });
+      await page.getByText("You've made changes since then.").waitFor();
     },
   },
   { name: "restore-choose", route: "/backup/restore" },
@@ -125,6 +144,16 @@ export const screenStates: ScreenState[] = [
   },
   { name: "restore-result", ...SAMPLE_BACKUP, prepare: (page) => restoreOwnBackup(page) },
   { name: "restore-saved-copies", ...SAMPLE_BACKUP, prepare: openSavedCopies },
+  {
+    name: "restore-unreadable-copy",
+    ...SAMPLE_BACKUP,
+    async prepare(page) {
+      await openSavedCopies(page);
+      await setFaults(page, ["fileRead"]);
+      await getButton(page, /^Jan 7, 2027 at/).click();
+      await page.getByText("Can't use this copy").waitFor();
+    },
+  },
   {
     name: "restore-delete-copy-dialog",
     ...SAMPLE_BACKUP,

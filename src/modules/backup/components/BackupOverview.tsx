@@ -28,7 +28,7 @@ export function BackupOverview({ summary }: { summary: RecordSummary }): ReactEl
         <Row
           icon="refresh"
           title="Restore from a backup"
-          subtitle="Bring records back, or to a new phone"
+          subtitle="Get records back or switch phones"
           onPress={() => router.navigate("/backup/restore")}
         />
       </RowGroup>

@@ -19,10 +19,13 @@ export function BackupStatusCard(): ReactElement {
       />
     );
   }
+
+  // Non-breaking spaces keep the date on one line when the headline wraps.
+  const dateText = formatShortDate(lastBackupDate, today).replaceAll(" ", "\u00A0");
   return (
     <SummaryCard
       icon={hasUnbackedChanges ? "shield-half" : "shield-checkmark"}
-      headline={`Last backup ${formatShortDate(lastBackupDate, today)}`}
+      headline={`Last backup ${dateText}`}
       description={
         hasUnbackedChanges
           ? "You've made changes since then. A new backup will include them."

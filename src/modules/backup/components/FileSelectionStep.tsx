@@ -43,7 +43,7 @@ export function FileSelectionStep({
         <SummaryCard
           icon="alert-circle"
           tone="warning"
-          headline="Can't use this file"
+          headline={unreadableCopy ? "Can't use this copy" : "Can't use this file"}
           description={errorMessage}
         >
           <Text variant="secondary" isCentered>
@@ -57,7 +57,7 @@ export function FileSelectionStep({
         <SummaryCard
           icon="folder-open"
           headline="Find your backup"
-          description="Its name starts with hoursprout-backup. You'll see what's in it before anything changes."
+          description="Its name starts with “hoursprout-backup”. You'll see what's in it before anything changes."
         />
       )}
       <SavedCopyList isDisabled={isLoading} onSelect={selectSavedCopy} />

@@ -18,7 +18,7 @@ interface RecordSummaryRowsProps {
 
 export function RecordSummaryRows({ label, summary, tone }: RecordSummaryRowsProps): ReactElement {
   const { studentNames, schoolYearCount, subjectCount, logCount, totalMinutes, logRange } = summary;
-  const logTotals = `${formatCount(logCount, "log")} · ${formatDuration(totalMinutes)}`;
+  const logTotals = joinQuantities(formatCount(logCount, "log"), formatDuration(totalMinutes));
 
   return (
     <RowGroup label={label}>
@@ -38,9 +38,17 @@ export function RecordSummaryRows({ label, summary, tone }: RecordSummaryRowsPro
       <Row
         icon="flag"
         tone={tone}
-        title={`${formatCount(schoolYearCount, "school year")} · ${formatCount(subjectCount, "subject")}`}
+        title={joinQuantities(
+          formatCount(schoolYearCount, "school year"),
+          formatCount(subjectCount, "subject"),
+        )}
         subtitle="With goals, schedules and settings"
       />
     </RowGroup>
   );
+}
+
+/** Uses non-breaking spaces within each quantity, so that a line wraps only at a separator. */
+function joinQuantities(...quantities: string[]): string {
+  return quantities.map((quantity) => quantity.replaceAll(" ", "\u00A0")).join("\u00A0· ");
 }

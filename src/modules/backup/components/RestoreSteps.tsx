@@ -26,7 +26,11 @@ export function RestoreSteps({ source, onCancel }: RestoreStepsProps): ReactElem
   if (tablesWrite.status === "pending") {
     return (
       <StackScreen title="Restore">
-        <SummaryCard icon="refresh" headline="Restoring…" description="Please keep the app open.">
+        <SummaryCard
+          icon="refresh"
+          headline="Restoring…"
+          description="Keep Hoursprout open for a moment."
+        >
           <ProgressBar label="Restoring" percent={progressPercent} />
         </SummaryCard>
       </StackScreen>
