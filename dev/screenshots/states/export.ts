@@ -12,7 +12,7 @@ function selectRadio(page: Page, name: string): Promise<void> {
 
 async function openQuarterSheet(page: Page): Promise<void> {
   await selectRadio(page, "Quarter 2");
-  await openSheet(getButton(page, "Edit quarter dates"));
+  await openSheet(getButton(page, "Edit quarters"));
 }
 
 async function editFirstQuarter(page: Page): Promise<void> {

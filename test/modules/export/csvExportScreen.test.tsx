@@ -64,6 +64,7 @@ describe("selection", () => {
     await pickDate("2026-05-01");
 
     expect(screen.getByText("The end date can't be before the start date.")).toBeVisible();
+    expect(screen.getByText("Check the start and end dates above.")).toBeVisible();
     expect(getButton("Export CSV")).toBeDisabled();
   });
 

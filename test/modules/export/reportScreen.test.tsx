@@ -144,7 +144,7 @@ describe("quarter dates", () => {
   async function editFirstQuarter(endDate: string) {
     const app = await renderReport();
     await app.user.press(getRadio("Quarter 2"));
-    await app.user.press(getButton("Edit quarter dates"));
+    await app.user.press(getButton("Edit quarters"));
     await app.user.press(getButton("Quarter 1 ends, Oct 23, 2026"));
     await pickDate(endDate);
     return app;

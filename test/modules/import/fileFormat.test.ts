@@ -76,7 +76,7 @@ describe("bare numbers", () => {
   test("small whole numbers default to hours and ask", async () => {
     expect(await readDurations(["1", "2"])).toMatchObject({
       durations: [60, 120],
-      questions: ["Is a plain number like “1” hours or minutes? Using: Hours"],
+      questions: ["Does a number like “1” mean hours or minutes? Using: Hours"],
     });
   });
 

@@ -40,7 +40,7 @@ describe("preview", () => {
   test("changes the role of a column", async () => {
     const { user } = await pickCsv([BASIC_HEADER, "2026-10-14,Ada,Math,2"]);
     await user.press(getButton(/^Columns/));
-    await user.press(getButton("Minutes, 2, Minutes"));
+    await user.press(getButton("Minutes, “2”, Minutes"));
 
     await user.press(getRadio("Hours"));
     await user.press(getButton("Close"));

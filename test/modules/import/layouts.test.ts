@@ -149,7 +149,7 @@ describe("a column per subject", () => {
   test("warns about tables side by side", async () => {
     const { questions } = await inspectCsv([",Ada,Ben", "Date,Math,Math", "2026-09-14,45,30"]);
 
-    expect(questions).toEqual([expect.stringContaining("More than one column is headed “Math”")]);
+    expect(questions).toEqual([expect.stringContaining("More than one column is named “Math”")]);
   });
 
   test("warns about stacked tables without a student column", async () => {

@@ -29,9 +29,7 @@ export function ExportPreviewCard({
   const today = useToday();
 
   if (preview.logCount === 0) {
-    const description = options.loggedRange
-      ? `No logs match ${formatDateRange(period.range)}. Try other dates or students.`
-      : "Once you log an activity, you can export it here.";
+    const description = describeEmptyExport(period, options);
     return (
       <SummaryCard icon="document-outline" headline="Nothing to export" description={description}>
         {!options.loggedRange && (
@@ -68,4 +66,10 @@ export function ExportPreviewCard({
       )}
     </>
   );
+}
+
+function describeEmptyExport({ range }: ExportPeriod, { loggedRange }: ExportOptions): string {
+  if (!loggedRange) return "Once you log an activity, you can export it here.";
+  if (range.endDate < range.startDate) return "Check the start and end dates above.";
+  return `No logs match ${formatDateRange(range)}. Try other dates or students.`;
 }

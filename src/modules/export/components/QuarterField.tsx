@@ -53,7 +53,7 @@ export function QuarterField({
         {quarterNumber !== null && (
           <Chip
             role="button"
-            label="Edit quarter dates"
+            label="Edit quarters"
             icon="calendar-outline"
             onPress={() => setIsSheetOpen(true)}
           />

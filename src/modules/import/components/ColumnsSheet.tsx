@@ -43,7 +43,7 @@ export function ColumnsSheet({
             <Row
               key={column.index}
               title={column.name}
-              subtitle={column.exampleText || "Empty"}
+              subtitle={column.exampleText === "" ? "Empty" : quoteCell(column.exampleText)}
               subtitleLineLimit={1}
               value={COLUMN_ROLE_LABELS[roles[column.index] ?? "ignored"]}
               onPress={() => setOpenColumn(column)}
@@ -70,6 +70,10 @@ export function ColumnsSheet({
               />
             ))}
           </ChipGroup>
+          <Text variant="secondary">
+            Choose Subject's time or Student's time when the column is named for a subject or a
+            student.
+          </Text>
         </Sheet>
       )}
     </>

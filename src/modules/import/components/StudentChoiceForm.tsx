@@ -65,7 +65,7 @@ export function StudentChoiceForm({
       <ControlledTextField
         control={control}
         name="name"
-        label="New student's name"
+        label={activeStudents.length > 0 ? "Or a new student's name" : "New student's name"}
         autoCapitalize="words"
         autoCorrect={false}
       />

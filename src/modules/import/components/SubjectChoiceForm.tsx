@@ -63,7 +63,7 @@ export function SubjectChoiceForm({
       <ControlledTextField
         control={control}
         name="name"
-        label="New subject's name"
+        label={activeSubjects.length > 0 ? "Or a new subject's name" : "New subject's name"}
         autoCapitalize="words"
       />
       <Field label="Type">

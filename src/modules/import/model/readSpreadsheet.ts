@@ -14,7 +14,7 @@ export const FILE_ERRORS = {
     message: `A spreadsheet can be up to ${MAXIMUM_CSV_BYTES / BYTES_PER_MEGABYTE} MB. Split it into smaller files and import each one.`,
   },
   notUtf8: {
-    title: "This file needs saving again",
+    title: "This file needs to be saved again",
     message:
       "Open it in your spreadsheet app and save it as “CSV UTF-8”, then choose the new file.",
   },

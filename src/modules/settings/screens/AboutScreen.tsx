@@ -26,12 +26,12 @@ export function AboutScreen(): ReactElement {
         <Row
           icon="phone-portrait"
           title="Your records stay on this phone"
-          subtitle="There is no account, no server, no ads and no tracking."
+          subtitle="No account, server, ads or tracking."
         />
         <Row
           icon="share"
           title="You choose what leaves it"
-          subtitle="An export, report or backup goes only where you share it. Anyone who has that file can read it."
+          subtitle="An export, report or backup goes only where you share it. Anyone with the file can read it."
         />
         <Row
           icon="cloud"
@@ -43,7 +43,7 @@ export function AboutScreen(): ReactElement {
         <Row
           icon="shield-checkmark"
           title="Keep a backup somewhere else"
-          subtitle="Deleting the app or losing this phone loses the records on it."
+          subtitle="If you delete the app or lose this phone, your records go with it."
         />
         <Row
           icon="school"

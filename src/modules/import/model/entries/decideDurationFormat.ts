@@ -31,7 +31,7 @@ export function decideNumberUnit(
   if (certainMinutes.length === 0 && amounts.some(isFractionalHours)) return "hours";
 
   return askQuestion("numberUnit", {
-    prompt: `Is a plain number like “${example}” hours or minutes?`,
+    prompt: `Does a number like “${example}” mean hours or minutes?`,
     values: ["hours", "minutes"],
     defaultValue: likelyHours.length > certainMinutes.length ? "hours" : "minutes",
     getLabel: (unit) => (unit === "hours" ? "Hours" : "Minutes"),

@@ -40,7 +40,7 @@ function listRepeatedColumnWarnings(headers: readonly string[], { file }: Import
     if (nameKey === "" || sameNameGroup.length < 2 || !firstUsed) continue;
     const outcome = secondUsed ? "all of them count for the same student" : "only one is read";
     return [
-      `More than one column is headed ${quoteCell(firstUsed.header)}, and ${outcome}. You can change this under Columns.`,
+      `More than one column is named ${quoteCell(firstUsed.header)}, and ${outcome}. You can change this under Columns.`,
     ];
   }
   return [];
