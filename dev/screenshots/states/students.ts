@@ -19,6 +19,7 @@ export const screenStates: ScreenState[] = [
   },
   { name: "students-list-stress", route: "/students", scenario: "stressTest" },
   { name: "students-list-load-error", route: "/students", faults: ["databaseRead"] },
+  { name: "students-detail", ...DETAIL, scenario: "sampleFamily" },
   { name: "students-detail-no-logs", ...DETAIL, scenario: "singleStudent" },
   {
     name: "students-detail-days-off-and-minimum",

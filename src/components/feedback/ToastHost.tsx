@@ -21,18 +21,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const { contentInset } = useTabBarLayout();
-  const insets = useSafeAreaInsets();
-  const footerOffset = useFocusedFooterStore((state) => state.footerHeight) + spacing.sm;
-
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={Math.max(contentInset, insets.bottom + footerOffset)}
-      keyboardOffset={footerOffset}
-    />
-  );
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} keyboardOffset={0} />;
 }
 
 function ToastPill({
@@ -41,9 +30,14 @@ function ToastPill({
   isError,
 }: ToastOptions & { message?: string }): ReactElement {
   const styles = useStyles();
+  const { contentInset } = useTabBarLayout();
+  const insets = useSafeAreaInsets();
+  const footerHeight = useFocusedFooterStore((state) => state.footerHeight);
+  // Toast reads bottomOffset once per toast, whereas a margin follows footerHeight.
+  const marginBottom = Math.max(contentInset, insets.bottom + footerHeight + spacing.sm);
 
   return (
-    <View style={styles.pill}>
+    <View style={[styles.pill, { marginBottom }]}>
       <Icon
         name={isError ? "alert-circle" : "checkmark-circle"}
         color={isError ? "onToast" : "toastAction"}

@@ -1,7 +1,7 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { makeStyles } from "@/theme/makeStyles";
 import { radii, sizes, spacing } from "@/theme/tokens";
@@ -26,7 +26,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, (useSafeAreaFrame().width - sizes.contentWidth) / 2);
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - sizes.contentWidth) / 2);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
