@@ -27,7 +27,7 @@ export async function openScreenState(page: Page, state: ScreenState): Promise<v
   await openPreview(page, state);
   await state.prepare?.(page);
   if (!state.faults?.includes("databaseDelay")) {
-    await expect(page.getByTestId("loadingState")).toHaveCount(0);
+    await expect(page.getByTestId("loadingState").filter({ visible: true })).toHaveCount(0);
   }
   await page.waitForTimeout(ANIMATION_MILLISECONDS);
 }

@@ -20,7 +20,7 @@ export function FileShareNotice({ fileShare }: { fileShare: FileShare }): ReactE
   return (
     <Notice
       tone="danger"
-      message={`Couldn't open sharing. The file is kept on this phone as ${failure.file.name}.`}
+      message={`Couldn't open sharing. The file is kept on this phone as ${failure.file.name}`}
       action={{ label: "Share again", onPress: () => shareFile(async () => failure.file) }}
     />
   );

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: "58%", paddingVertical: spacing.md },
-  action: { maxWidth: "100%", justifyContent: "center" },
+  action: { maxWidth: "100%", justifyContent: "center", paddingVertical: spacing.sm },
 });

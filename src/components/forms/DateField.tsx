@@ -69,6 +69,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 6,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderRadius: radii.control,

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { SummaryCard } from "@/components/content/SummaryCard";
 import { useToday } from "@/hooks/TodayProvider";
 import { formatShortDate } from "@/lib/dateFormat";
+import { preventWrapping } from "@/lib/wrapping";
 import { usePreference } from "@/modules/preferences/hooks/usePreferences";
 
 export function BackupStatusCard(): ReactElement {
@@ -20,8 +21,7 @@ export function BackupStatusCard(): ReactElement {
     );
   }
 
-  // Non-breaking spaces keep the date on one line when the headline wraps.
-  const dateText = formatShortDate(lastBackupDate, today).replaceAll(" ", "\u00A0");
+  const dateText = preventWrapping(formatShortDate(lastBackupDate, today));
   return (
     <SummaryCard
       icon={hasUnbackedChanges ? "shield-half" : "shield-checkmark"}

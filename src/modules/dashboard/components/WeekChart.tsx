@@ -9,6 +9,7 @@ import { useToday } from "@/hooks/TodayProvider";
 import { sumBy } from "@/lib/collections";
 import { formatDuration } from "@/lib/duration";
 import { getWeekday } from "@/lib/weekday";
+import { preventWrapping } from "@/lib/wrapping";
 import { openHistory } from "@/modules/logs/navigation/openHistory";
 import { spacing } from "@/theme/tokens";
 
@@ -31,8 +32,7 @@ export function WeekChart({ week, studentId }: WeekChartProps): ReactElement {
   const resetWeek = useWeekOffsetStore((state) => state.resetWeek);
   const dateTotals = sumWeekByDate(week, studentId);
   const weekMinutes = sumBy(dateTotals, ({ totalMinutes }) => totalMinutes);
-  // No-break spaces make a narrow title wrap before the duration rather than inside it.
-  const weekDuration = formatDuration(weekMinutes).replaceAll(" ", "\u00A0");
+  const weekDuration = preventWrapping(formatDuration(weekMinutes));
   const scaleMinutes = Math.max(
     MINIMUM_SCALE_MINUTES,
     ...dateTotals.map(({ totalMinutes }) => totalMinutes),

@@ -6,8 +6,8 @@ import { Text } from "@/components/content/Text";
 import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { useToday } from "@/hooks/TodayProvider";
-import { formatDateRange } from "@/lib/dateFormat";
 import { formatCount } from "@/lib/numberFormat";
+import { formatWrappingRange } from "@/lib/wrapping";
 
 import { buildCsvFileName } from "../model/exportFileName";
 import type { ExportOptions, ExportPeriod } from "../model/exportPeriod";
@@ -49,7 +49,7 @@ export function ExportPreviewCard({
       <SummaryCard
         icon="document-text"
         headline={formatCount(preview.logCount, "row")}
-        description={formatDateRange(period.range)}
+        description={formatWrappingRange(period.range)}
       >
         <Text variant="secondary" isCentered>
           {buildCsvFileName(period, today)}
@@ -71,5 +71,5 @@ export function ExportPreviewCard({
 function describeEmptyExport({ range }: ExportPeriod, { loggedRange }: ExportOptions): string {
   if (!loggedRange) return "Once you log an activity, you can export it here.";
   if (range.endDate < range.startDate) return "Check the start and end dates above.";
-  return `No logs match ${formatDateRange(range)}. Try other dates or students.`;
+  return `No logs match ${formatWrappingRange(range)}. Try other dates or students.`;
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 
 import { Row } from "@/components/rows/Row";
 import { RowGroup } from "@/components/rows/RowGroup";
-import { formatDateRange } from "@/lib/dateFormat";
 import { formatDuration } from "@/lib/duration";
 import type { DateRange } from "@/lib/localDate";
 import { formatCount } from "@/lib/numberFormat";
+import { formatWrappingRange } from "@/lib/wrapping";
 import { StudentAvatar } from "@/modules/students/components/StudentAvatar";
 
 import type { StudentPreview } from "../model/exportPreview";
@@ -17,7 +17,7 @@ interface ReportTotalsCardProps {
 
 export function ReportTotalsCard({ students, range }: ReportTotalsCardProps): ReactElement {
   return (
-    <RowGroup label={`Totals for ${formatDateRange(range)}`}>
+    <RowGroup label={`Totals for ${formatWrappingRange(range)}`}>
       {students.map((student) => (
         <Row
           key={student.id}

@@ -5,10 +5,10 @@ import { IconButton } from "@/components/controls/IconButton";
 import { Row } from "@/components/rows/Row";
 import { layoutStyles } from "@/components/screens/layoutStyles";
 import type { DateRange } from "@/lib/localDate";
+import { formatWrappingRange } from "@/lib/wrapping";
 import type { DayOff } from "@/modules/schoolYears/model/dayOff";
 import { spacing } from "@/theme/tokens";
 
-import { formatWrappingRange } from "../model/formatWrappingRange";
 import { summarizeDayOffLength } from "../model/summaries";
 
 interface DayOffRowProps {

@@ -5,10 +5,9 @@ import { Badge } from "@/components/content/Badge";
 import { SummaryCard } from "@/components/content/SummaryCard";
 import { Text } from "@/components/content/Text";
 import { Button } from "@/components/controls/Button";
+import { formatWrappingRange } from "@/lib/wrapping";
 import { useActivateSchoolYear } from "@/modules/schoolYears/hooks/useActivateSchoolYear";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
-
-import { formatWrappingRange } from "../model/formatWrappingRange";
 
 export function SchoolYearCard({ schoolYear }: { schoolYear: SchoolYear }): ReactElement {
   const activation = useActivateSchoolYear();

@@ -6,9 +6,8 @@ import { Icon } from "@/components/content/Icon";
 import { IconTile } from "@/components/content/IconTile";
 import { Touchable } from "@/components/controls/Touchable";
 import { buildRowLabel, RowContent } from "@/components/rows/RowContent";
+import { formatWrappingRange } from "@/lib/wrapping";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
-
-import { formatWrappingRange } from "../model/formatWrappingRange";
 
 export function SchoolYearRow({ schoolYear }: { schoolYear: SchoolYear }): ReactElement {
   const rowText = { title: schoolYear.name, subtitle: formatWrappingRange(schoolYear) };

@@ -5,6 +5,7 @@ import { formatDuration } from "@/lib/duration";
 import { type DateRange, getMonthRange, type LocalDate } from "@/lib/localDate";
 import { formatCount } from "@/lib/numberFormat";
 import { getWeekday, listWeekdays, type Weekday } from "@/lib/weekday";
+import { joinQuantities } from "@/lib/wrapping";
 import type { AttendanceDay, AttendanceStatus } from "@/modules/progress/model/attendance";
 
 const STATUS_LABELS: Record<AttendanceStatus, string> = {
@@ -62,12 +63,10 @@ export function formatMonthSummary(
     { count: countDaysWith("unlogged"), label: "not logged" },
     { count: countDaysWith("dayOff"), label: "off" },
   ];
-  return [
+  return joinQuantities([
     formatCount(countDaysWith("schoolDay"), "school day"),
     ...otherCounts.filter(({ count }) => count > 0).map(({ count, label }) => `${count} ${label}`),
-  ]
-    .map((countText) => countText.replaceAll(" ", "\u00A0"))
-    .join("\u00A0· ");
+  ]);
 }
 
 /** Example: "Thursday, January 7: school day, 4 h 30 min". */
