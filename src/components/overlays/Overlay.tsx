@@ -14,6 +14,7 @@ const EXITING_ANIMATION = FadeOut.duration(120);
 
 interface OverlayProps {
   label: string;
+  hasExitAnimation?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -22,7 +23,12 @@ interface OverlayProps {
  * The base of Sheet and Dialog. It is a view rather than a native Modal, so its callbacks may
  * navigate at once. Only the topmost overlay handles Android Back and is visible to screen readers.
  */
-export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+export function Overlay({
+  label,
+  hasExitAnimation,
+  onClose,
+  children,
+}: OverlayProps): ReactElement {
   const overlayId = useId();
   const { overlayIds, setOverlayIds } = useRequiredContext(OverlayStackContext, "OverlayHost");
   const isCovered = overlayIds.slice(0, -1).includes(overlayId);
@@ -53,7 +59,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
         aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
         entering={ENTERING_ANIMATION}
-        exiting={EXITING_ANIMATION}
+        exiting={hasExitAnimation ? EXITING_ANIMATION : undefined}
         style={StyleSheet.absoluteFill}
       >
         {children}

@@ -37,7 +37,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 
   return (
     <>
-      <Overlay label={title} onClose={requestClose}>
+      <Overlay label={title} hasExitAnimation onClose={requestClose}>
         <Backdrop onPress={requestClose} />
         <BottomSheet
           accessible={false}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
 
 import { Button } from "../controls/Button";
 import { Notice } from "../feedback/Notice";
@@ -32,7 +32,8 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const { submitCount, submitForm } = useSubmitCount(onSubmit);
 
-  useEffect(() => {
+  // A layout effect, so that the finished form is not painted again before it closes.
+  useLayoutEffect(() => {
     if (isFinished) goBack();
   }, [isFinished]);
 

@@ -59,5 +59,6 @@ export function formatCsvRows(
 function serializeRows(rows: CsvRow[]): string {
   if (rows.length === 0) return "";
   const text = Papa.unparse(rows, { newline: ROW_TERMINATOR, escapeFormulae: FORMULA_PATTERN });
-  return text + ROW_TERMINATOR;
+  // join returns a flat string; with +, the engine would keep every field's fragment alive.
+  return [text, ROW_TERMINATOR].join("");
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useDeferredValue, useRef, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +13,9 @@ import { spacing } from "@/theme/tokens";
 import { isScheduleEmpty, type WeeklySchedule } from "../model/weeklySchedule";
 import { CopyWeekSheet } from "./CopyWeekSheet";
 import { DayCard } from "./DayCard";
+
+/** Enough scheduled days to fill a phone's screen. The others mount after the first frame. */
+const FIRST_FRAME_DAY_COUNT = 3;
 
 interface ScheduleEditorProps {
   schedule: WeeklySchedule;
@@ -30,6 +33,11 @@ export function ScheduleEditor({ schedule, initialWeekday }: ScheduleEditorProps
   const hasScrolledRef = useRef(false);
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
   const isEmpty = isScheduleEmpty(schedule);
+  // Scrolling to initialWeekday needs the full content height at once.
+  const renderedDayCount = useDeferredValue(
+    schedule.days.length,
+    initialWeekday || isEmpty ? undefined : FIRST_FRAME_DAY_COUNT,
+  );
 
   function scrollToInitialDay({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (hasScrolledRef.current) return;
@@ -60,7 +68,7 @@ export function ScheduleEditor({ schedule, initialWeekday }: ScheduleEditorProps
         <Notice icon="calendar" message="Plan the week, then log each day in two taps." />
       )}
       {isEmpty && copyWeekRow}
-      {schedule.days.map((day) => {
+      {schedule.days.slice(0, renderedDayCount).map((day) => {
         const isInitialDay = day.weekday === initialWeekday;
         return (
           <View key={day.weekday} onLayout={isInitialDay ? scrollToInitialDay : undefined}>
