@@ -1,42 +1,38 @@
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { createLogs } from "@/modules/logs/data/logRepository";
+import { getButton, renderApp } from "../support/renderApp";
+import { seedSingleStudent } from "../support/seeds";
 
-import { flushUpdates, getButton, renderApp } from "../support/renderApp";
-import { buildLog, seedSingleStudent } from "../support/seeds";
-
-const UPDATED_BAR_NAME = "Thursday, January 7: 45 minutes";
-
-async function commitLogAboveDashboard() {
+async function commitAboveDashboard() {
   const app = await renderApp({ seed: seedSingleStudent });
-  await app.user.press(getButton("Settings"));
-  await act(() => app.database.write((transaction) => createLogs(transaction, [buildLog()])));
-  await flushUpdates();
-  return {
-    ...app,
-    queryUpdatedBar: () =>
-      app.router.queryByLabelText(UPDATED_BAR_NAME, { includeHiddenElements: true }),
-  };
+  await app.user.press(getButton(/^Ada, /));
+  await app.user.press(getButton(/^Archive student/));
+  return app;
 }
 
-test("a covered route does not reload immediately after a commit", async () => {
-  const { queryUpdatedBar } = await commitLogAboveDashboard();
+function queryReloadedDashboard() {
+  return screen.queryByText("Every student is archived", { includeHiddenElements: true });
+}
 
-  expect(queryUpdatedBar()).toBeNull();
+test("the focused route reloads before a covered route", async () => {
+  await commitAboveDashboard();
+
+  expect(getButton(/^Restore/)).toBeVisible();
+  expect(queryReloadedDashboard()).toBeNull();
 });
 
 test("a covered route reloads 300 ms after a commit", async () => {
-  const { queryUpdatedBar } = await commitLogAboveDashboard();
+  await commitAboveDashboard();
 
   await act(() => jest.advanceTimersByTimeAsync(300));
 
-  expect(queryUpdatedBar()).toBeOnTheScreen();
+  expect(queryReloadedDashboard()).toBeOnTheScreen();
 });
 
 test("a covered route reloads as soon as it is focused", async () => {
-  const { user } = await commitLogAboveDashboard();
+  const { user } = await commitAboveDashboard();
 
   await user.press(getButton("Back"));
 
-  expect(getButton(UPDATED_BAR_NAME)).toBeVisible();
+  expect(queryReloadedDashboard()).toBeVisible();
 });
