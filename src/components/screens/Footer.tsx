@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { type LayoutChangeEvent, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,17 +14,17 @@ import { layoutStyles } from "./layoutStyles";
 export const MINIMUM_FOOTER_HEIGHT = sizes.button + 2 * spacing.md;
 
 interface FooterProps {
-  /** Receives the height that stays visible above the keyboard. */
+  /** The measured height that stays visible above the keyboard. */
+  footerHeight: number;
   onHeightChange: (height: number) => void;
   children: ReactNode;
 }
 
 /** Pins a screen's main button to the bottom edge, or above the keyboard while it is open. */
-export function Footer({ onHeightChange, children }: FooterProps): ReactElement {
+export function Footer({ footerHeight, onHeightChange, children }: FooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (!isFocused) return undefined;
@@ -32,16 +32,13 @@ export function Footer({ onHeightChange, children }: FooterProps): ReactElement 
     return () => useFocusedFooterStore.setState({ footerHeight: 0 });
   }, [isFocused, footerHeight]);
 
-  function updateHeight(event: LayoutChangeEvent): void {
-    const height = Math.round(event.nativeEvent.layout.height);
-    setFooterHeight(height);
-    onHeightChange(height);
-  }
-
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        <View style={[layoutStyles.column, styles.content]} onLayout={updateHeight}>
+        <View
+          style={[layoutStyles.column, styles.content]}
+          onLayout={(event) => onHeightChange(Math.round(event.nativeEvent.layout.height))}
+        >
           {children}
         </View>
       </View>

@@ -36,7 +36,11 @@ export function StackScreen({
       ) : (
         children
       )}
-      {footer ? <Footer onHeightChange={setFooterHeight}>{footer}</Footer> : null}
+      {footer ? (
+        <Footer footerHeight={footerHeight} onHeightChange={setFooterHeight}>
+          {footer}
+        </Footer>
+      ) : null}
     </Screen>
   );
 }
