@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ProgressBar } from "@/components/content/ProgressBar";
-import { SummaryCard } from "@/components/content/SummaryCard";
+import { ProgressCard } from "@/components/feedback/ProgressCard";
 import { useNavigationLock } from "@/components/navigation/useNavigationLock";
 import { StackScreen } from "@/components/screens/StackScreen";
 import { getSaveErrorMessage } from "@/lib/errors";
@@ -26,13 +25,12 @@ export function RestoreSteps({ source, onCancel }: RestoreStepsProps): ReactElem
   if (tablesWrite.status === "pending") {
     return (
       <StackScreen title="Restore">
-        <SummaryCard
+        <ProgressCard
           icon="refresh"
           headline="Restoring…"
-          description="Keep Hoursprout open for a moment."
-        >
-          <ProgressBar label="Restoring" percent={progressPercent} />
-        </SummaryCard>
+          label="Restoring"
+          percent={progressPercent}
+        />
       </StackScreen>
     );
   }

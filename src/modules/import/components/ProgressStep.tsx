@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ProgressBar } from "@/components/content/ProgressBar";
-import { SummaryCard } from "@/components/content/SummaryCard";
+import { ProgressCard } from "@/components/feedback/ProgressCard";
 import { StackScreen } from "@/components/screens/StackScreen";
 
 export function ProgressStep({
@@ -13,13 +12,12 @@ export function ProgressStep({
 }): ReactElement {
   return (
     <StackScreen title="Import" subtitle={fileName}>
-      <SummaryCard
+      <ProgressCard
         icon="download"
         headline="Importing…"
-        description="Keep Hoursprout open for a moment."
-      >
-        <ProgressBar label="Import progress" percent={percent} />
-      </SummaryCard>
+        label="Import progress"
+        percent={percent}
+      />
     </StackScreen>
   );
 }
