@@ -26,7 +26,10 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, (useWindowDimensions().width - sizes.contentWidth) / 2);
+  const windowSize = useWindowDimensions();
+  const marginHorizontal = Math.max(0, (windowSize.width - sizes.contentWidth) / 2);
+  // Below the container's height: after a window resize, BottomSheet ignores a move to position 0.
+  const maximumHeight = windowSize.height - insets.top - spacing.xl;
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -45,7 +48,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           accessibilityLabel={null}
           enablePanDownToClose={!hasUnsavedChanges}
           keyboardBlurBehavior="restore"
-          topInset={insets.top + spacing.xl}
+          topInset={insets.top}
+          maxDynamicContentSize={maximumHeight}
           backgroundComponent={null}
           handleComponent={SheetHandle}
           style={[styles.sheet, { marginHorizontal }]}
