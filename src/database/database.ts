@@ -15,7 +15,8 @@ export interface Transaction
 
 /** One mutex serializes read and write, so calling either inside an operation deadlocks. */
 export interface Database {
-  read: <T>(operation: (reader: Reader) => Promise<T>) => Promise<T>;
+  /** Rejects at the first statement after signal is aborted, which releases the mutex. */
+  read: <T>(operation: (reader: Reader) => Promise<T>, signal?: AbortSignal) => Promise<T>;
   /** Commits when operation resolves and rolls back when it rejects. */
   write: <T>(operation: (transaction: Transaction) => Promise<T>) => Promise<T>;
   /** Returns a function that removes the listener. */
@@ -25,16 +26,11 @@ export interface Database {
 export function createDatabase(connection: DatabaseConnection, generateId: () => string): Database {
   const mutex = new Mutex();
   const commitListeners = new Set<() => void>();
-  const queryBuilder = drizzle(async (sql, parameters, method) => {
-    const rows = await connection.executeStatement(sql, parameters);
-    // For "get", the proxy driver expects the first row itself, or undefined.
-    return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
-  });
-  const transaction: Transaction = Object.assign(queryBuilder, { generateId });
+  const transaction: Transaction = Object.assign(createQueryBuilder(connection), { generateId });
 
   return {
-    read(operation) {
-      return mutex.runExclusive(() => operation(queryBuilder));
+    read(operation, signal) {
+      return mutex.runExclusive(() => operation(createQueryBuilder(connection, signal)));
     },
     async write(operation) {
       const result = await mutex.runExclusive(() =>
@@ -49,4 +45,16 @@ export function createDatabase(connection: DatabaseConnection, generateId: () =>
       return () => commitListeners.delete(listener);
     },
   };
+}
+
+function createQueryBuilder(
+  connection: DatabaseConnection,
+  signal?: AbortSignal,
+): SqliteRemoteDatabase {
+  return drizzle(async (sql, parameters, method) => {
+    if (signal?.aborted) throw new Error("signal was aborted before the statement ran");
+    const rows = await connection.executeStatement(sql, parameters);
+    // For "get", the proxy driver expects the first row itself, or undefined.
+    return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
+  });
 }

@@ -25,7 +25,7 @@ export function useDatabaseQuery<T>(
   const { routeQueryKey, read } = useRouteQueryOptions(queryKey);
   return useQuery({
     queryKey: routeQueryKey,
-    queryFn: () => read(operation),
+    queryFn: ({ signal }) => read(operation, signal),
     placeholderData: isPreviousDataKept ? keepPreviousData : undefined,
   });
 }

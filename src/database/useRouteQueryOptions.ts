@@ -34,9 +34,9 @@ export function useRouteQueryOptions(queryKey: QueryKey): RouteQueryOptions {
 
   return {
     routeQueryKey: [...queryKey, route.key],
-    async read(operation) {
+    async read(operation, signal) {
       if (!navigation.isFocused()) await waitForFocusOrDelay();
-      return database.read(operation);
+      return database.read(operation, signal);
     },
   };
 }

@@ -29,6 +29,32 @@ test("rejects with the original error when ROLLBACK also fails", async () => {
   );
 });
 
+test("stops a read at the first statement after its signal is aborted", async () => {
+  const database = await createTestDatabase();
+  const controller = new AbortController();
+
+  const result = database.read(async (reader) => {
+    await reader.select().from(students);
+    controller.abort();
+    return reader.select().from(activityLogs);
+  }, controller.signal);
+
+  await expect(result).rejects.toThrow(/from "activity_logs"/);
+});
+
+test("commits a write that follows an aborted read", async () => {
+  const database = await createTestDatabase();
+  const controller = new AbortController();
+  controller.abort();
+
+  await Promise.allSettled([
+    database.read((reader) => reader.select().from(students), controller.signal),
+    database.write(seedSingleStudent),
+  ]);
+
+  expect((await database.readTables()).students).toMatchObject([{ name: "Ada" }]);
+});
+
 test("does not notify commit listeners of a rolled-back write", async () => {
   const database = await createTestDatabase();
   const listener = jest.fn();

@@ -17,7 +17,8 @@ export function useHistoryLogs(filters: HistoryFilters): UseInfiniteQueryResult<
   const { routeQueryKey, read } = useRouteQueryOptions(["historyLogs", filters]);
   return useInfiniteQuery({
     queryKey: routeQueryKey,
-    queryFn: ({ pageParam }) => read((reader) => loadHistoryPage(reader, filters, pageParam)),
+    queryFn: ({ pageParam, signal }) =>
+      read((reader) => loadHistoryPage(reader, filters, pageParam), signal),
     initialPageParam: null as LocalDate | null,
     getNextPageParam: (lastPage) => lastPage.nextBeforeDate,
     placeholderData: keepPreviousData,
