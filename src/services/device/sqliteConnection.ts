@@ -4,11 +4,13 @@ import type { DatabaseConnection } from "@/database/connection";
 import { ignoreError } from "@/lib/errors";
 
 const MAXIMUM_CACHED_STATEMENT_COUNT = 200;
+/** Excludes migrations, which run once, and PRAGMA, which can take effect while it is prepared. */
+const CACHEABLE_STATEMENT_PATTERN = /^(select|insert|update|delete|BEGIN|COMMIT)\b/;
 
 export async function openSqliteConnection(databaseName: string): Promise<DatabaseConnection> {
   // Reopening a cached connection can crash on Android.
   const database = await openDatabaseAsync(databaseName, { useNewConnection: true });
-  // Reusing a prepared SELECT saves two of its four native calls. closeAsync finalizes these.
+  // Reusing a prepared statement saves two native calls. closeAsync finalizes these.
   const idleStatements = new Map<string, SQLiteStatement>();
 
   return {
@@ -18,7 +20,10 @@ export async function openSqliteConnection(databaseName: string): Promise<Databa
       try {
         const result = await statement.executeForRawResultAsync(parameters);
         const rows = await result.getAllAsync();
-        if (sql.startsWith("select") && idleStatements.size < MAXIMUM_CACHED_STATEMENT_COUNT) {
+        if (
+          CACHEABLE_STATEMENT_PATTERN.test(sql) &&
+          idleStatements.size < MAXIMUM_CACHED_STATEMENT_COUNT
+        ) {
           idleStatements.set(sql, statement);
         }
         return rows;

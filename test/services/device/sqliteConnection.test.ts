@@ -33,14 +33,17 @@ test("executes once with the parameters and returns rows as arrays", async () =>
   expect(rows).toEqual([["Ada", "Math"]]);
 });
 
-test("prepares a repeated SELECT once", async () => {
-  const { connection, database } = await openMockConnection();
+test.each(["select 1", "delete from goals", "COMMIT"])(
+  "prepares a repeated %s once",
+  async (sql) => {
+    const { connection, database } = await openMockConnection();
 
-  await connection.executeStatement("select ?", [1]);
-  await connection.executeStatement("select ?", [2]);
+    await connection.executeStatement(sql);
+    await connection.executeStatement(sql);
 
-  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
-});
+    expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+  },
+);
 
 test("prepares a cached SELECT again after it fails", async () => {
   const { connection, database, statement } = await openMockConnection();
@@ -53,10 +56,10 @@ test("prepares a cached SELECT again after it fails", async () => {
   expect(database.prepareAsync).toHaveBeenCalledTimes(2);
 });
 
-test("finalizes a statement that is not a SELECT", async () => {
+test("finalizes a PRAGMA instead of caching it", async () => {
   const { connection, statement } = await openMockConnection();
 
-  await connection.executeStatement("COMMIT");
+  await connection.executeStatement("PRAGMA foreign_keys = ON");
 
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
