@@ -12,29 +12,25 @@ const FOREIGN_KEYS = [
   { columnName: "schoolYearId", parentName: "schoolYears" },
 ] as const;
 
-/** The primary keys and unique indexes that do not involve a name. */
-const UNIQUE_KEYS: Record<TableName, string[][]> = {
-  students: [["id"]],
-  subjectTypes: [["id"]],
-  subjects: [["id"]],
-  schoolYears: [["id"]],
-  quarters: [["schoolYearId", "quarterNumber"]],
-  studentGrades: [["studentId", "schoolYearId"]],
-  goals: [["id"], ["schoolYearId", "studentId", "typeId", "isHomeOnly"]],
-  schoolDayGoals: [["id"], ["schoolYearId", "studentId"]],
-  daysOff: [["id"]],
-  scheduleItems: [["id"]],
-  activityLogs: [["id"]],
-};
+/** The primary keys and unique indexes of several columns, except those that involve a name. */
+const COMPOSITE_KEYS = [
+  { tableName: "quarters", columnNames: ["schoolYearId", "quarterNumber"] },
+  { tableName: "studentGrades", columnNames: ["studentId", "schoolYearId"] },
+  { tableName: "goals", columnNames: ["schoolYearId", "studentId", "typeId", "isHomeOnly"] },
+  { tableName: "schoolDayGoals", columnNames: ["schoolYearId", "studentId"] },
+] as const;
 
-type Rows = readonly Record<string, unknown>[];
+type Row = Record<string, unknown>;
 
 /** Checks unique keys, unique names and foreign keys. */
 export function assertTableKeys(tables: Dataset): void {
-  for (const tableName of TABLE_NAMES) {
-    for (const columnNames of UNIQUE_KEYS[tableName]) {
-      assertUniqueKey(tableName, tables[tableName], columnNames);
-    }
+  for (const tableName of listTablesWithColumn("id")) {
+    assertUniqueKey(tableName, tables[tableName], (row) => row.id);
+  }
+  for (const { tableName, columnNames } of COMPOSITE_KEYS) {
+    assertUniqueKey(tableName, tables[tableName], (row) =>
+      columnNames.map((name) => row[name]).join("\0"),
+    );
   }
   assertUniqueNames("students", tables.students);
   assertUniqueNames("subjectTypes", tables.subjectTypes);
@@ -42,10 +38,19 @@ export function assertTableKeys(tables: Dataset): void {
   assertForeignKeys(tables);
 }
 
-function assertUniqueKey(tableName: TableName, rows: Rows, columnNames: readonly string[]): void {
-  if (findDuplicate(rows, (row) => columnNames.map((name) => row[name]).join("\0"))) {
+function listTablesWithColumn(columnName: string): TableName[] {
+  return TABLE_NAMES.filter((tableName) => columnName in COLUMN_RULES[tableName]);
+}
+
+function assertUniqueKey(
+  tableName: TableName,
+  rows: readonly Row[],
+  getKey: (row: Row) => unknown,
+): void {
+  const duplicate = findDuplicate(rows, getKey);
+  if (duplicate) {
     throw createCorruptBackupError(
-      `tables.${tableName} has a duplicate key (${columnNames.join(", ")})`,
+      `tables.${tableName}[${rows.indexOf(duplicate)}] repeats the key ${JSON.stringify(getKey(duplicate))}`,
       `the same ${RECORD_LABELS[tableName]} is in it twice`,
     );
   }
@@ -69,8 +74,8 @@ function assertForeignKeys(tables: Dataset): void {
   for (const { columnName, parentName } of FOREIGN_KEYS) {
     const validValues = new Set<unknown>([null, ...tables[parentName].map(({ id }) => id)]);
 
-    for (const tableName of TABLE_NAMES.filter((name) => columnName in COLUMN_RULES[name])) {
-      const rows: Rows = tables[tableName];
+    for (const tableName of listTablesWithColumn(columnName)) {
+      const rows: readonly Row[] = tables[tableName];
       const rowIndex = rows.findIndex((row) => !validValues.has(row[columnName]));
       if (rowIndex === -1) continue;
       throw createCorruptBackupError(
@@ -81,8 +86,8 @@ function assertForeignKeys(tables: Dataset): void {
   }
 }
 
-function findDuplicate<T>(items: readonly T[], getKey: (item: T) => string): T | undefined {
-  const keys = new Set<string>();
+function findDuplicate<T>(items: readonly T[], getKey: (item: T) => unknown): T | undefined {
+  const keys = new Set<unknown>();
   return items.find((item) => {
     const key = getKey(item);
     if (keys.has(key)) return true;
