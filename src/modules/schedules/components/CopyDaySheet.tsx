@@ -11,7 +11,6 @@ import { toggleItem } from "@/lib/collections";
 import { MONDAY_TO_FRIDAY, type Weekday, WEEKDAY_NAMES } from "@/lib/weekday";
 
 import { copyScheduleDay } from "../data/scheduleRepository";
-import { useScheduleChange } from "../hooks/useScheduleChange";
 import { formatWeekdayList } from "../model/scheduleCopy";
 import { formatDayTotal, type WeeklySchedule } from "../model/weeklySchedule";
 import { CopyModeDialog } from "./CopyModeDialog";
@@ -30,7 +29,6 @@ export function CopyDaySheet({
   const [targetWeekdays, setTargetWeekdays] = useState<Weekday[]>([]);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const targetName = formatWeekdayList(targetWeekdays);
-  const copying = useScheduleChange(copyScheduleDay, `Copied to ${targetName}`, onClose);
 
   const otherDays = days.filter(({ weekday }) => weekday !== sourceWeekday);
   const shortcutWeekdays = MONDAY_TO_FRIDAY.filter((weekday) => weekday !== sourceWeekday);
@@ -41,11 +39,6 @@ export function CopyDaySheet({
     setTargetWeekdays(
       isShortcutSelected ? weekendTargets : [...shortcutWeekdays, ...weekendTargets],
     );
-  }
-
-  function closeDialog(): void {
-    setIsDialogOpen(false);
-    copying.reset();
   }
 
   return (
@@ -83,11 +76,17 @@ export function CopyDaySheet({
         <CopyModeDialog
           sourceName={WEEKDAY_NAMES[sourceWeekday]}
           targetName={targetName}
-          copyState={copying}
-          onSelect={(mode) =>
-            copying.run({ studentId: student.id, sourceWeekday, targetWeekdays, mode })
+          toastMessage={`Copied to ${targetName}`}
+          copyItems={(transaction, mode) =>
+            copyScheduleDay(transaction, {
+              studentId: student.id,
+              sourceWeekday,
+              targetWeekdays,
+              mode,
+            })
           }
-          onCancel={closeDialog}
+          onCopied={onClose}
+          onCancel={() => setIsDialogOpen(false)}
         />
       )}
     </>

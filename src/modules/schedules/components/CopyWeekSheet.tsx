@@ -15,6 +15,8 @@ import { useScheduleChange } from "../hooks/useScheduleChange";
 import { isScheduleEmpty, type WeeklySchedule } from "../model/weeklySchedule";
 import { CopyModeDialog } from "./CopyModeDialog";
 
+const TOAST_MESSAGE = "Week copied";
+
 interface CopyWeekSheetProps {
   schedule: WeeklySchedule;
   onClose: () => void;
@@ -23,7 +25,7 @@ interface CopyWeekSheetProps {
 export function CopyWeekSheet({ schedule, onClose }: CopyWeekSheetProps): ReactElement {
   const targetStudentId = schedule.student.id;
   const [sourceStudent, setSourceStudent] = useState<Student | null>(null);
-  const copying = useScheduleChange(copyScheduleWeek, "Week copied", onClose);
+  const copying = useScheduleChange(copyScheduleWeek, TOAST_MESSAGE, onClose);
 
   /** Skips the dialog for an empty schedule, where both modes have the same result. */
   function selectSource(student: Student): void {
@@ -34,15 +36,10 @@ export function CopyWeekSheet({ schedule, onClose }: CopyWeekSheetProps): ReactE
     }
   }
 
-  function closeDialog(): void {
-    setSourceStudent(null);
-    copying.reset();
-  }
-
   return (
     <>
       <Sheet title="Copy week from…" onClose={onClose}>
-        {copying.status === "error" && !sourceStudent && (
+        {copying.status === "error" && (
           <Notice tone="danger" message={getSaveErrorMessage(copying.error)} />
         )}
         <RowGroup>
@@ -61,11 +58,16 @@ export function CopyWeekSheet({ schedule, onClose }: CopyWeekSheetProps): ReactE
         <CopyModeDialog
           sourceName={sourceStudent.name}
           targetName={`${schedule.student.name}'s schedule`}
-          copyState={copying}
-          onSelect={(mode) =>
-            copying.run({ sourceStudentId: sourceStudent.id, targetStudentId, mode })
+          toastMessage={TOAST_MESSAGE}
+          copyItems={(transaction, mode) =>
+            copyScheduleWeek(transaction, {
+              sourceStudentId: sourceStudent.id,
+              targetStudentId,
+              mode,
+            })
           }
-          onCancel={closeDialog}
+          onCopied={onClose}
+          onCancel={() => setSourceStudent(null)}
         />
       )}
     </>

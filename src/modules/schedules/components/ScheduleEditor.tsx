@@ -10,11 +10,11 @@ import { layoutStyles } from "@/components/screens/layoutStyles";
 import type { Weekday } from "@/lib/weekday";
 import { spacing } from "@/theme/tokens";
 
-import { isScheduleEmpty, type WeeklySchedule } from "../model/weeklySchedule";
+import { isScheduleEmpty, type ScheduleDay, type WeeklySchedule } from "../model/weeklySchedule";
 import { CopyWeekSheet } from "./CopyWeekSheet";
 import { DayCard } from "./DayCard";
 
-/** Enough scheduled days to fill a phone's screen. The others mount after the first frame. */
+/** Enough scheduled days to fill a phone's screen. The others render after the first frame. */
 const FIRST_FRAME_DAY_COUNT = 3;
 
 interface ScheduleEditorProps {
@@ -34,15 +34,21 @@ export function ScheduleEditor({ schedule, initialWeekday }: ScheduleEditorProps
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
   const isEmpty = isScheduleEmpty(schedule);
   // Scrolling to initialWeekday needs the full content height at once.
-  const renderedDayCount = useDeferredValue(
-    schedule.days.length,
-    initialWeekday || isEmpty ? undefined : FIRST_FRAME_DAY_COUNT,
-  );
+  const deferredSchedule = useDeferredValue(schedule, initialWeekday || isEmpty ? undefined : null);
 
   function scrollToInitialDay({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
     scrollViewRef.current?.scrollTo({ y: layout.y - spacing.xs, animated: false });
+  }
+
+  function renderDay(day: ScheduleDay): ReactElement {
+    const isInitialDay = day.weekday === initialWeekday;
+    return (
+      <View key={day.weekday} onLayout={isInitialDay ? scrollToInitialDay : undefined}>
+        <DayCard schedule={schedule} day={day} isHighlighted={isInitialDay} />
+      </View>
+    );
   }
 
   const copyWeekRow = schedule.copySources.length > 0 && (
@@ -68,14 +74,8 @@ export function ScheduleEditor({ schedule, initialWeekday }: ScheduleEditorProps
         <Notice icon="calendar" message="Plan the week, then log each day in two taps." />
       )}
       {isEmpty && copyWeekRow}
-      {schedule.days.slice(0, renderedDayCount).map((day) => {
-        const isInitialDay = day.weekday === initialWeekday;
-        return (
-          <View key={day.weekday} onLayout={isInitialDay ? scrollToInitialDay : undefined}>
-            <DayCard schedule={schedule} day={day} isHighlighted={isInitialDay} />
-          </View>
-        );
-      })}
+      {schedule.days.slice(0, FIRST_FRAME_DAY_COUNT).map(renderDay)}
+      {deferredSchedule?.days.slice(FIRST_FRAME_DAY_COUNT).map(renderDay)}
       {!isEmpty && copyWeekRow}
       {isCopySheetOpen && (
         <CopyWeekSheet schedule={schedule} onClose={() => setIsCopySheetOpen(false)} />
