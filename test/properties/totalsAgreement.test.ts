@@ -84,7 +84,7 @@ describe("after random operations", () => {
         progress: { scopes: buildExpectedScopes(model, id) },
       }));
 
-      expect(await loadDashboard(reader, "2027-01-07")).toMatchObject({
+      expect(await loadDashboard(reader, { today: "2027-01-07", weekStart: 1 })).toMatchObject({
         studentSummaries: expectedSummaries,
       });
     });

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { QueryContent, type QueryState } from "@/components/feedback/QueryContent";
+import { useProgressiveItems } from "@/hooks/useProgressiveItems";
 import { FamilyDayRow } from "@/modules/logs/components/FamilyDayRow";
 import { StudentSelector } from "@/modules/students/components/StudentSelector";
 import { useSelectedStudentStore } from "@/modules/students/store/selectedStudentStore";
@@ -13,17 +14,23 @@ import { DashboardNotice } from "./DashboardNotice";
 import { StudentCard } from "./StudentCard";
 import { WeekChart } from "./WeekChart";
 
+/** Enough cards to fill a phone's screen beneath the chart. */
+const FIRST_FRAME_CARD_COUNT = 2;
+
 interface FamilyOverviewProps {
   summary: FamilySummary;
-  weekQuery: QueryState<Week>;
+  otherWeekQuery: QueryState<Week | null>;
 }
 
-export function FamilyOverview({ summary, weekQuery }: FamilyOverviewProps): ReactElement {
+export function FamilyOverview({ summary, otherWeekQuery }: FamilyOverviewProps): ReactElement {
   const { schoolYears, studentSummaries, familyDayStatus, unloggedDateCount } = summary;
   const { selectedStudentId, selectStudent } = useSelectedStudentStore();
   const selectedSummary = studentSummaries.find(({ student }) => student.id === selectedStudentId);
   const studentId = selectedSummary ? selectedStudentId : null;
-  const visibleSummaries = selectedSummary ? [selectedSummary] : studentSummaries;
+  const visibleSummaries = useProgressiveItems(
+    selectedSummary ? [selectedSummary] : studentSummaries,
+    FIRST_FRAME_CARD_COUNT,
+  );
 
   if (studentSummaries.length === 0) {
     return (
@@ -46,8 +53,8 @@ export function FamilyOverview({ summary, weekQuery }: FamilyOverviewProps): Rea
       />
       <DashboardNotice schoolYears={schoolYears} unloggedDateCount={unloggedDateCount} />
       {familyDayStatus && <FamilyDayRow status={familyDayStatus} />}
-      <QueryContent query={weekQuery}>
-        {(week) => <WeekChart week={week} studentId={studentId} />}
+      <QueryContent query={otherWeekQuery}>
+        {(otherWeek) => <WeekChart week={otherWeek ?? summary.currentWeek} studentId={studentId} />}
       </QueryContent>
       {visibleSummaries.map(({ student, progress }) => (
         <StudentCard key={student.id} student={student} progress={progress} />

@@ -1,6 +1,5 @@
 import type { Reader } from "@/database/database";
 import { activityLogs, subjects } from "@/database/schema";
-import type { LocalDate } from "@/lib/localDate";
 import { omitArchived } from "@/lib/omitArchived";
 import { countRecentUnloggedDates } from "@/modules/logs/data/backfillRepository";
 import { loadFamilyDayStatus } from "@/modules/logs/data/logDayRepository";
@@ -13,8 +12,9 @@ import { listStudents } from "@/modules/students/data/studentRepository";
 import type { Student } from "@/modules/students/model/student";
 
 import type { Dashboard, FamilySummary } from "../model/dashboard";
+import { type CalendarOptions, loadWeek } from "./weekRepository";
 
-export async function loadDashboard(reader: Reader, today: LocalDate): Promise<Dashboard> {
+export async function loadDashboard(reader: Reader, options: CalendarOptions): Promise<Dashboard> {
   const allStudents = await listStudents(reader);
   const schoolYears = await listSchoolYears(reader);
   const subjectCount = await reader.$count(subjects);
@@ -25,15 +25,16 @@ export async function loadDashboard(reader: Reader, today: LocalDate): Promise<D
     return { kind: "setup", activeYear, studentCount: allStudents.length, subjectCount };
   }
   const students = omitArchived(allStudents);
-  return loadFamilySummary(reader, students, schoolYears, today);
+  return loadFamilySummary(reader, students, schoolYears, options);
 }
 
 async function loadFamilySummary(
   reader: Reader,
   students: readonly Student[],
   schoolYears: SchoolYear[],
-  today: LocalDate,
+  options: CalendarOptions,
 ): Promise<FamilySummary> {
+  const { today } = options;
   const studentIds = students.map(({ id }) => id);
   const activeYear = findActiveYear(schoolYears);
   const records = activeYear && (await loadYearRecords(reader, studentIds, activeYear));
@@ -42,6 +43,7 @@ async function loadFamilySummary(
   return {
     kind: "family",
     schoolYears,
+    currentWeek: await loadWeek(reader, students, options),
     studentSummaries: students.map((student) => ({
       student,
       progress: records && calculateStudentProgress(records, student.id, today),

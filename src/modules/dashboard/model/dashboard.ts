@@ -3,6 +3,8 @@ import type { StudentProgress } from "@/modules/progress/model/studentProgress";
 import type { SchoolYear } from "@/modules/schoolYears/model/schoolYear";
 import type { Student } from "@/modules/students/model/student";
 
+import type { Week } from "./week";
+
 /** What exists so far, while a family without logs lacks a school year, a student or a subject. */
 export interface Setup {
   kind: "setup";
@@ -20,6 +22,7 @@ export interface StudentSummary {
 export interface FamilySummary {
   kind: "family";
   schoolYears: SchoolYear[];
+  currentWeek: Week;
   /** Excludes archived students. */
   studentSummaries: StudentSummary[];
   /** Null for fewer than two students. */

@@ -9,13 +9,13 @@ import { FamilyOverview } from "../components/FamilyOverview";
 import { FirstRun } from "../components/FirstRun";
 import { useDashboard } from "../hooks/useDashboard";
 import { useGreeting } from "../hooks/useGreeting";
-import { useWeek } from "../hooks/useWeek";
+import { useOtherWeek } from "../hooks/useOtherWeek";
 
 export function DashboardScreen(): ReactElement {
   const today = useToday();
   const greeting = useGreeting();
   // Reads run in call order, so the chart has its data when the cards first render.
-  const weekQuery = useWeek();
+  const otherWeekQuery = useOtherWeek();
   const dashboardQuery = useDashboard();
   const hasGreeting = dashboardQuery.data?.kind === "family" || dashboardQuery.isError;
 
@@ -30,7 +30,7 @@ export function DashboardScreen(): ReactElement {
           dashboard.kind === "setup" ? (
             <FirstRun setup={dashboard} />
           ) : (
-            <FamilyOverview summary={dashboard} weekQuery={weekQuery} />
+            <FamilyOverview summary={dashboard} otherWeekQuery={otherWeekQuery} />
           )
         }
       </QueryContent>

@@ -5,6 +5,7 @@ import { Text } from "@/components/content/Text";
 import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { FormScreen } from "@/components/screens/FormScreen";
+import { useProgressiveItems } from "@/hooks/useProgressiveItems";
 import { formatDuration } from "@/lib/duration";
 import type { LocalDate } from "@/lib/localDate";
 import { formatCount } from "@/lib/numberFormat";
@@ -16,6 +17,9 @@ import type { LogDay, LogDayEntry } from "../model/logDay";
 import { sumCheckedMinutes } from "../model/logDayEdits";
 import { LogDaySection } from "./LogDaySection";
 import { LogDayStepper } from "./LogDayStepper";
+
+/** Enough sections to fill a phone's screen. */
+const FIRST_FRAME_SECTION_COUNT = 2;
 
 interface LogDayFormProps {
   title: string;
@@ -33,6 +37,7 @@ export function LogDayForm({
 }: LogDayFormProps): ReactElement {
   const { date, isInSchoolYear } = logDay;
   const { studentDays, entries, status, editEntries, discardEdits } = useLogDayForm(logDay);
+  const renderedDays = useProgressiveItems(studentDays, FIRST_FRAME_SECTION_COUNT);
   const isComplete = entries.every((entry) => entry.isAlreadyLogged && !entry.isChecked);
 
   function changeDate(nextDate: LocalDate): void {
@@ -67,7 +72,7 @@ export function LogDayForm({
         onChange={changeDate}
       />
       {!isInSchoolYear && <Notice tone="warning" message={OUTSIDE_YEARS_HINT} />}
-      {studentDays.map((studentDay) => (
+      {renderedDays.map((studentDay) => (
         <LogDaySection
           key={studentDay.student.id}
           studentDay={studentDay}
