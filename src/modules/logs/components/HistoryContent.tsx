@@ -31,13 +31,18 @@ export function HistoryContent({ options }: { options: LogOptions }): ReactEleme
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [storedFilters]);
 
-  const { data: logs = [], isPlaceholderData, fetchNextPage } = logsQuery;
+  const { data: logs = [], isPlaceholderData, fetchNextPage, refetch } = logsQuery;
   const { selectedIds } = selection;
   const items = buildHistoryItems(logs, options);
   const hasLogs = logs.length > 0;
   const isSearching = filters.searchText.trim() !== "";
   // Placeholder data belongs to the previous filters, so it cannot show that there are no logs.
   const isFiltered = isSearching || hasChosenFilter(filters) || isPlaceholderData;
+
+  /** Joins the reload that the commit started, so the deleted rows never render unselected. */
+  function endSelectionAfterReload(): void {
+    void refetch({ cancelRefetch: false }).then(selection.endSelection);
+  }
 
   const searchRow = (
     <View style={styles.searchRow}>
@@ -80,7 +85,8 @@ export function HistoryContent({ options }: { options: LogOptions }): ReactEleme
           {selectedIds ? (
             <HistorySelectionBar
               selectedLogs={logs.filter(({ id }) => selectedIds.has(id))}
-              onEnd={selection.endSelection}
+              onDeleted={endSelectionAfterReload}
+              onCancel={selection.endSelection}
             />
           ) : (
             searchRow

@@ -12,14 +12,16 @@ import { DeleteLogsDialog } from "./DeleteLogsDialog";
 
 interface HistorySelectionBarProps {
   selectedLogs: readonly ActivityLog[];
-  /** Called on Cancel and after a deletion. */
-  onEnd: () => void;
+  /** Must unmount the bar. */
+  onDeleted: () => void;
+  onCancel: () => void;
 }
 
 /** Replaces the search row at the same height, so the list does not move when selection starts. */
 export function HistorySelectionBar({
   selectedLogs,
-  onEnd,
+  onDeleted,
+  onCancel,
 }: HistorySelectionBarProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
@@ -35,11 +37,11 @@ export function HistorySelectionBar({
         isDisabled={selectedLogs.length === 0}
         onPress={() => setIsDialogOpen(true)}
       />
-      <Button label="Cancel" variant="text" onPress={onEnd} />
+      <Button label="Cancel" variant="text" onPress={onCancel} />
       {isDialogOpen && (
         <DeleteLogsDialog
           logs={selectedLogs}
-          onDeleted={onEnd}
+          onDeleted={onDeleted}
           onCancel={() => setIsDialogOpen(false)}
         />
       )}
