@@ -1,9 +1,9 @@
 import { MAXIMUM_NOTE_LENGTH } from "@/database/schema";
 import type { Dataset } from "@/database/tables";
 import { GRADE_LEVELS } from "@/lib/gradeLevel";
-import { listDates } from "@/lib/localDate";
+import { addDays, getToday, isInRange, listDates } from "@/lib/localDate";
 import { MAXIMUM_NAME_LENGTH } from "@/lib/names";
-import { MONDAY_TO_FRIDAY } from "@/lib/weekday";
+import { getWeekday, getWeekRange, MONDAY_TO_FRIDAY } from "@/lib/weekday";
 import { getAccentColorAt } from "@/theme/accents";
 
 import { buildFamily, buildFullYears, getElapsedRange } from "./family";
@@ -97,12 +97,16 @@ function buildRandomSchedule(
   );
 }
 
-/** Spreads the logs evenly over students and dates, which keeps every day under 24 hours. */
+/** Spreads the logs evenly over students and weekdays, which keeps every day under 24 hours. */
 function buildRandomLogs(
   { students, subjects, schoolYears }: Pick<Dataset, "students" | "subjects" | "schoolYears">,
   random: Random,
 ): Dataset["activityLogs"] {
-  const dates = schoolYears.flatMap((schoolYear) => listDates(getElapsedRange(schoolYear))).sort();
+  const unloggedWeek = getWeekRange(addDays(getToday(), -21), 1);
+  const dates = schoolYears
+    .flatMap((schoolYear) => listDates(getElapsedRange(schoolYear)))
+    .filter((date) => MONDAY_TO_FRIDAY.includes(getWeekday(date)) && !isInRange(date, unloggedWeek))
+    .sort();
 
   return Array.from({ length: LOG_COUNT }, (_, index) =>
     buildLog({
