@@ -1,11 +1,13 @@
 import { useDatabase } from "@/database/DatabaseProvider";
 import { useToday } from "@/hooks/TodayProvider";
+import { ignoreError } from "@/lib/errors";
 import { FILE_TYPES } from "@/lib/fileTypes";
 import type { StoredFile } from "@/services/services";
 import { useServices } from "@/services/ServicesContext";
 import { type FileShare, useFileShare } from "@/services/useFileShare";
 
 import { buildLogsCsv } from "../data/csvExportRepository";
+import { deleteExpiredExports } from "../data/exportFileRepository";
 import { loadReport } from "../data/reportRepository";
 import { buildCsvFileName, buildReportFileName } from "../model/exportFileName";
 import type { ExportFormat, ExportPeriod } from "../model/exportPeriod";
@@ -38,8 +40,13 @@ export function useExportShare({
   const database = useDatabase();
   const { files, printing } = useServices();
   const today = useToday();
-  const csvShare = useFileShare(FILE_TYPES.csv);
-  const reportShare = useFileShare(FILE_TYPES.pdf);
+
+  function deleteExpiredFiles(): void {
+    void deleteExpiredExports(files, today).catch(ignoreError);
+  }
+
+  const csvShare = useFileShare(FILE_TYPES.csv, deleteExpiredFiles);
+  const reportShare = useFileShare(FILE_TYPES.pdf, deleteExpiredFiles);
   const { range, quarterNumber } = period;
 
   async function createCsvFile(): Promise<StoredFile> {

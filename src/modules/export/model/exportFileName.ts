@@ -7,6 +7,7 @@ const MAXIMUM_NAME_BYTES = 100;
 
 /** A combining mark belongs to the character before it, whether that is a letter or a symbol. */
 const UNSAFE_RUN_PATTERN = /(?:[^\p{L}\p{M}\p{Nd}_-]\p{M}*)+/gu;
+const FILE_NAME_PATTERN = /^school-(?:log|report)_.+_(\d{4})(\d\d)(\d\d)\.(?:csv|pdf)$/;
 
 /** Example: "school-log_2025-26_20260115.csv". */
 export function buildCsvFileName(period: ExportPeriod, today: LocalDate): string {
@@ -22,6 +23,11 @@ export function buildReportFileName(
   const nameParts = studentNames.length === 1 ? studentNames.map(sanitizeName) : [];
   const parts = ["school-report", ...nameParts, formatPeriodAndDate(period, today)];
   return `${parts.filter((part) => part !== null).join("_")}.pdf`;
+}
+
+/** The date on which a CSV or a report was made. Returns null for the name of any other file. */
+export function parseExportDate(fileName: string): LocalDate | null {
+  return FILE_NAME_PATTERN.exec(fileName)?.slice(1).join("-") ?? null;
 }
 
 function formatPeriodAndDate(
