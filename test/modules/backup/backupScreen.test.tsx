@@ -142,6 +142,15 @@ describe("failures", () => {
     expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
   });
 
+  test("offers Restore when the summary cannot be loaded", async () => {
+    const database = await createTestDatabase(seedSingleStudent);
+    database.failNextStatement(/^select count\(\*\), sum/);
+
+    await renderApp({ route: "/backup", database });
+
+    expect(getButton(/^Restore from a backup/)).toBeVisible();
+  });
+
   test("explains a failed file write", async () => {
     const { user, services } = await renderBackup();
     services.files.writeText.mockRejectedValueOnce(new Error("ENOSPC"));

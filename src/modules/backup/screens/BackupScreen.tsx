@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/controls/Button";
@@ -5,6 +6,8 @@ import { FileShareNotice } from "@/components/feedback/FileShareNotice";
 import { Notice } from "@/components/feedback/Notice";
 import { QueryContent } from "@/components/feedback/QueryContent";
 import { Dialog } from "@/components/overlays/Dialog";
+import { Row } from "@/components/rows/Row";
+import { RowGroup } from "@/components/rows/RowGroup";
 import { StackScreen } from "@/components/screens/StackScreen";
 import { getSaveErrorMessage } from "@/lib/errors";
 
@@ -41,6 +44,14 @@ export function BackupScreen(): ReactElement {
       <QueryContent query={summaryQuery}>
         {(summary) => <BackupOverview summary={summary} />}
       </QueryContent>
+      <RowGroup label="Restore">
+        <Row
+          icon="refresh"
+          title="Restore from a backup"
+          subtitle="Get records back or switch phones"
+          onPress={() => router.navigate("/backup/restore")}
+        />
+      </RowGroup>
       {backup.isAwaitingConfirmation && (
         <Dialog
           title="Did you save the backup?"
