@@ -8,6 +8,7 @@ test.each([
   [/^Add a student/, "/students/new"],
   [/^Add subjects/, "/subjects/new"],
   [/^Restore from a backup/, "/backup/restore"],
+  [/^Import a spreadsheet/, "/import"],
 ])("the button %s opens %s", async (name, expected) => {
   const { user, router } = await renderApp();
 

@@ -54,11 +54,18 @@ export function FirstRun({ setup }: { setup: Setup }): ReactElement {
         ))}
       </RowGroup>
       {nextStep && <Button label="Continue" onPress={() => router.navigate(nextStep.href)} />}
-      <Button
-        label="Restore from a backup"
-        variant="text"
-        onPress={() => router.navigate("/backup/restore")}
-      />
+      <View>
+        <Button
+          label="Restore from a backup"
+          variant="text"
+          onPress={() => router.navigate("/backup/restore")}
+        />
+        <Button
+          label="Import a spreadsheet"
+          variant="text"
+          onPress={() => router.navigate("/import")}
+        />
+      </View>
     </>
   );
 }
