@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/content/Card";
 import { Text } from "@/components/content/Text";
 import { SwitchField } from "@/components/forms/SwitchField";
-import { formatDateRange } from "@/lib/dateFormat";
 import { formatCount } from "@/lib/numberFormat";
+import { formatWrappingRange } from "@/lib/wrapping";
 import type { SchoolYearInput } from "@/modules/schoolYears/model/schoolYear";
 
 interface SchoolYearOfferProps {
@@ -30,7 +30,7 @@ export function SchoolYearOffer({
     <Card>
       <SwitchField
         label={onlyYear ? `Add school year ${onlyYear.name}` : `Add ${years.length} school years`}
-        hint={onlyYear ? formatDateRange(onlyYear) : years.map(({ name }) => name).join(", ")}
+        hint={onlyYear ? formatWrappingRange(onlyYear) : years.map(({ name }) => name).join(", ")}
         value={isAccepted}
         onChange={onChange}
       />

@@ -1,7 +1,7 @@
-import { formatDateRange } from "@/lib/dateFormat";
 import { formatDuration } from "@/lib/duration";
 import { getNameKey } from "@/lib/names";
 import { formatCount } from "@/lib/numberFormat";
+import { formatWrappingRange } from "@/lib/wrapping";
 
 import { SKIP_REASONS } from "./entries/skippedRow";
 import type { ImportChange } from "./importChange";
@@ -10,7 +10,7 @@ import { COLUMN_ROLE_LABELS, isNamedTimeRole } from "./table/columnRoles";
 
 /** The total duration and the dates, or the reason that there are no logs. */
 export function formatTotals({ totalMinutes, range, skippedGroups }: ImportPreview): string {
-  if (range) return `${formatDuration(totalMinutes)}\n${formatDateRange(range)}`;
+  if (range) return `${formatDuration(totalMinutes)}\n${formatWrappingRange(range)}`;
   const reasons = skippedGroups.map(({ reason }) => reason);
   if (reasons.some((reason) => SKIP_REASONS[reason].isUnusable))
     return "See below for what stands in the way.";
