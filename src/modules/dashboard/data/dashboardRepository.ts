@@ -1,8 +1,9 @@
 import type { Reader } from "@/database/database";
-import { activityLogs, subjects } from "@/database/schema";
+import { subjects } from "@/database/schema";
 import { omitArchived } from "@/lib/omitArchived";
 import { countRecentUnloggedDates } from "@/modules/logs/data/backfillRepository";
 import { loadFamilyDayStatus } from "@/modules/logs/data/logDayRepository";
+import { hasAnyLog } from "@/modules/logs/data/loggedDateRepository";
 import { loadYearRecords } from "@/modules/progress/data/yearRecordsRepository";
 import { calculateStudentProgress } from "@/modules/progress/model/studentProgress";
 import { listActiveScheduleItems } from "@/modules/schedules/data/scheduleRepository";
@@ -20,8 +21,9 @@ export async function loadDashboard(reader: Reader, options: CalendarOptions): P
   const subjectCount = await reader.$count(subjects);
   const activeYear = findActiveYear(schoolYears);
 
+  const allStudentIds = allStudents.map(({ id }) => id);
   const isSetupComplete = activeYear !== null && allStudents.length > 0 && subjectCount > 0;
-  if (!isSetupComplete && !(await hasLogs(reader))) {
+  if (!isSetupComplete && !(await hasAnyLog(reader, allStudentIds))) {
     return { kind: "setup", activeYear, studentCount: allStudents.length, subjectCount };
   }
   const students = omitArchived(allStudents);
@@ -56,9 +58,4 @@ async function loadFamilySummary(
       ? await countRecentUnloggedDates(reader, { ...records, studentIds, today })
       : 0,
   };
-}
-
-async function hasLogs(reader: Reader): Promise<boolean> {
-  const rows = await reader.select({ id: activityLogs.id }).from(activityLogs).limit(1);
-  return rows.length > 0;
 }

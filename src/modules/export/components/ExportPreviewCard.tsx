@@ -6,6 +6,7 @@ import { Text } from "@/components/content/Text";
 import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { useToday } from "@/hooks/TodayProvider";
+import { isRangeOrdered } from "@/lib/dateOrder";
 import { formatCount } from "@/lib/numberFormat";
 import { formatWrappingRange } from "@/lib/wrapping";
 
@@ -70,6 +71,6 @@ export function ExportPreviewCard({
 
 function describeEmptyExport({ range }: ExportPeriod, { loggedRange }: ExportOptions): string {
   if (!loggedRange) return "Once you log an activity, you can export it here.";
-  if (range.endDate < range.startDate) return "Check the start and end dates above.";
+  if (!isRangeOrdered(range)) return "Check the start and end dates above.";
   return `No logs match ${formatWrappingRange(range)}. Try other dates or students.`;
 }

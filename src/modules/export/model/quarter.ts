@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { TableRow } from "@/database/tables";
+import { isRangeOrdered } from "@/lib/dateOrder";
 import {
   addDays,
   countDays,
@@ -29,9 +30,7 @@ export function splitIntoQuarters(
     const startDate = previousEndDate ? addDays(previousEndDate, 1) : schoolYear.startDate;
     return { schoolYearId: schoolYear.id, quarterNumber: index + 1, startDate, endDate };
   });
-  const isValid =
-    quarters.length === QUARTER_COUNT &&
-    quarters.every(({ startDate, endDate }) => startDate <= endDate);
+  const isValid = quarters.length === QUARTER_COUNT && quarters.every(isRangeOrdered);
   return isValid ? quarters : null;
 }
 
