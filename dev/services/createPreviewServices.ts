@@ -3,10 +3,10 @@ import type { Services } from "@/services/services";
 import { version } from "../../package.json";
 import { browserDocumentPicker } from "./browserDocumentPicker";
 import { browserFiles, browserPrinting, browserSharing } from "./browserFiles";
-import { isFaultEnabled } from "./faults";
-import { createMemoryStorage } from "./memoryStorage";
+import { isFaultEnabled, throwIfFaultEnabled } from "./faults";
 import { openPreviewConnection } from "./previewConnection";
 import { PreviewDatePicker } from "./PreviewDatePicker";
+import { openPreviewStorage } from "./previewStorage";
 
 /** Reads the `scenario`, `seed` and `fault` parameters of the page URL. */
 export function createPreviewServices(parameters: URLSearchParams): Services {
@@ -16,14 +16,7 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
 
   return {
     openDatabaseConnection: () => openPreviewConnection(scenarioName, randomSeed),
-    openKeyValueStorage() {
-      if (isFaultEnabled("preferences")) return createMemoryStorage({ preferences: "{" });
-      if (scenarioName) return createMemoryStorage();
-      return {
-        getString: (key) => localStorage.getItem(key) ?? undefined,
-        setString: (key, value) => localStorage.setItem(key, value),
-      };
-    },
+    openKeyValueStorage: () => openPreviewStorage(!scenarioName),
     files: browserFiles,
     sharing: browserSharing,
     printing: browserPrinting,
@@ -36,7 +29,10 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
       },
     },
     haptics: { playImpact() {} },
-    appInfo: { version, feedbackEmail: null },
+    get appInfo() {
+      throwIfFaultEnabled("render");
+      return { version, feedbackEmail: null };
+    },
     generateId: () => crypto.randomUUID(),
     DatePicker: PreviewDatePicker,
   };

@@ -1,4 +1,5 @@
 export type FaultName =
+  | "backupSize"
   | "databaseOpen"
   | "databaseVersion"
   | "databaseRead"
@@ -7,7 +8,9 @@ export type FaultName =
   | "fileRead"
   | "fileWrite"
   | "mail"
-  | "preferences"
+  | "preferencesRead"
+  | "preferencesWrite"
+  | "render"
   | "sharing";
 
 declare global {

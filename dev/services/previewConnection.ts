@@ -1,6 +1,7 @@
 import type { DatabaseConnection } from "@/database/connection";
 import { SCHEMA_VERSION } from "@/database/migrate";
 import { openDatabase } from "@/database/openDatabase";
+import { MAXIMUM_BACKUP_BYTES } from "@/lib/fileTypes";
 import { openSqliteConnection } from "@/services/device/sqliteConnection";
 
 import { parseScenarioName, seedScenario } from "../scenarios/scenarios";
@@ -30,6 +31,8 @@ function addSimulatedFaults(connection: DatabaseConnection): DatabaseConnection 
     async executeStatement(sql, parameters) {
       if (sql === "PRAGMA user_version" && isFaultEnabled("databaseVersion"))
         return [[SCHEMA_VERSION + 1]];
+      if (isFaultEnabled("backupSize") && isFirstStudentBackupPage(sql, parameters))
+        return [[" ".repeat(MAXIMUM_BACKUP_BYTES), Number.MAX_SAFE_INTEGER]];
       if (sql === "COMMIT") throwIfFaultEnabled("databaseWrite");
       if (sql.startsWith("select")) throwIfFaultEnabled("databaseRead");
       if (!sql.startsWith("PRAGMA") && isFaultEnabled("databaseDelay")) {
@@ -38,4 +41,9 @@ function addSimulatedFaults(connection: DatabaseConnection): DatabaseConnection 
       return connection.executeStatement(sql, parameters);
     },
   };
+}
+
+/** serializeBackup reads the first page of a table with lastRowId = 0. */
+function isFirstStudentBackupPage(sql: string, parameters: readonly unknown[] = []): boolean {
+  return sql.includes('row_id from "students"') && parameters.includes(0);
 }

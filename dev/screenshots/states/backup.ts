@@ -81,6 +81,15 @@ export const screenStates: ScreenState[] = [
     prepare: (page) => getButton(page, "Back up now").click(),
   },
   {
+    name: "backup-size-error",
+    ...SAMPLE_BACKUP,
+    faults: ["backupSize"],
+    async prepare(page) {
+      await getButton(page, "Back up now").click();
+      await page.getByText("over the 100 MB limit").waitFor();
+    },
+  },
+  {
     name: "backup-share-error",
     ...SAMPLE_BACKUP,
     faults: ["sharing"],
@@ -143,6 +152,14 @@ export const screenStates: ScreenState[] = [
     prepare: (page) => restoreOwnBackup(page, ["fileWrite"]),
   },
   { name: "restore-result", ...SAMPLE_BACKUP, prepare: (page) => restoreOwnBackup(page) },
+  {
+    name: "restore-preferences-error",
+    ...SAMPLE_BACKUP,
+    async prepare(page) {
+      await restoreOwnBackup(page, ["preferencesWrite"]);
+      await getButton(page, "Try again").waitFor();
+    },
+  },
   { name: "restore-saved-copies", ...SAMPLE_BACKUP, prepare: openSavedCopies },
   {
     name: "restore-unreadable-copy",
