@@ -7,7 +7,7 @@ import { radii, sizes, spacing } from "@/theme/tokens";
 
 import { Text } from "../content/Text";
 import { Button, type ButtonProps } from "../controls/Button";
-import { Notice } from "../feedback/Notice";
+import { useAnnouncement } from "../feedback/useAnnouncement";
 import { Backdrop } from "./Backdrop";
 import { Overlay } from "./Overlay";
 
@@ -34,6 +34,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement(errorMessage ?? null);
 
   return (
     <Overlay label={title} onClose={onCancel}>
@@ -55,7 +56,11 @@ export function Dialog({
           <Text color="secondaryText" isCentered style={styles.message}>
             {message}
           </Text>
-          {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+          {errorMessage ? (
+            <Text role="alert" variant="label" color="danger" isCentered style={styles.message}>
+              {errorMessage}
+            </Text>
+          ) : null}
           {actions.map((action) => (
             <Button key={action.label} isSmall {...action} />
           ))}
