@@ -24,6 +24,12 @@ export const screenStates: ScreenState[] = [
   { name: "log-activity", ...NEW_LOG, prepare: fillForm },
   { name: "log-activity-single-student", route: "/logs/new", scenario: "singleStudent" },
   { name: "log-activity-stress", route: "/logs/new?studentId=long", scenario: "stressTest" },
+  {
+    name: "log-activity-stress-subject-selected",
+    route: "/logs/new?studentId=ada",
+    scenario: "stressTest",
+    prepare: (page) => page.getByRole("radio", { name: "Unit study 40" }).click(),
+  },
   { name: "log-activity-errors", ...NEW_LOG, prepare: (page) => getButton(page, "Save").click() },
   {
     name: "log-activity-long-note",
