@@ -9,12 +9,19 @@ const BAR_HEIGHT = 8;
 
 interface ProgressBarProps {
   label: string;
+  /** Read by screen readers after the value. */
+  hint?: string;
   /** The fill is capped at 100; the announced value is not. */
   percent: number;
   color?: "primary" | "secondaryBar";
 }
 
-export function ProgressBar({ label, percent, color = "primary" }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  label,
+  hint,
+  percent,
+  color = "primary",
+}: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const filledPercent = Number.isNaN(percent) ? 0 : Math.min(percent, 100);
@@ -24,6 +31,7 @@ export function ProgressBar({ label, percent, color = "primary" }: ProgressBarPr
       accessible
       role="progressbar"
       aria-label={label}
+      accessibilityHint={hint}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={filledPercent}

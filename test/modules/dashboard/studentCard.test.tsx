@@ -56,6 +56,23 @@ test("excludes away logs from an at-home goal", async () => {
   ).toHaveAccessibilityValue({ text: "20%" });
 });
 
+test("marks only the goal that is furthest behind", async () => {
+  await renderCard({
+    goals: [
+      buildGoal({ targetMinutes: 200 * 60 }),
+      buildGoal({ typeId: CORE_TYPE_ID, targetMinutes: 300 * 60 }),
+    ],
+  });
+
+  expect(screen.getByHintText("Furthest behind")).toHaveAccessibleName("Core for Ada");
+});
+
+test("marks no goal of a student who is on pace", async () => {
+  await renderCard({ goals: [buildGoal({ targetMinutes: 40 * 60 })] });
+
+  expect(screen.queryByHintText("Furthest behind")).toBeNull();
+});
+
 test("shows a school day goal in days", async () => {
   await renderCard({ schoolDayGoals: [buildSchoolDayGoal()] });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/content/Card";
 import { Button } from "@/components/controls/Button";
+import { getScopeKey } from "@/modules/goals/model/goal";
 import { ScopeProgressRow } from "@/modules/progress/components/ScopeProgressRow";
 import { spacing } from "@/theme/tokens";
 
@@ -13,12 +14,19 @@ import { StudentSetupLink } from "./StudentSetupLink";
 
 export function StudentCard({ student, progress }: StudentSummary): ReactElement {
   const params = { studentId: student.id };
+  const pace = progress?.pace;
+  const laggingScopeKey = pace && pace.shortfallValue > 0 ? getScopeKey(pace) : null;
 
   return (
     <Card>
       <StudentCardHeader student={student} progress={progress} />
       {progress?.scopes.map((scope) => (
-        <ScopeProgressRow key={scope.scopeKey} scope={scope} studentName={student.name} />
+        <ScopeProgressRow
+          key={scope.scopeKey}
+          scope={scope}
+          studentName={student.name}
+          isFurthestBehind={scope.scopeKey === laggingScopeKey}
+        />
       ))}
       {progress && <StudentSetupLink student={student} progress={progress} />}
       <View style={styles.actions}>

@@ -13,10 +13,16 @@ import type { ScopeProgress } from "../model/studentProgress";
 interface ScopeProgressRowProps {
   scope: ScopeProgress;
   studentName: string;
+  /** Marks the goal that a pace badge above several goals refers to. */
+  isFurthestBehind?: boolean;
 }
 
 /** A goal's figures above its bar. A scope without a goal shows its hours and no bar. */
-export function ScopeProgressRow({ scope, studentName }: ScopeProgressRowProps): ReactElement {
+export function ScopeProgressRow({
+  scope,
+  studentName,
+  isFurthestBehind,
+}: ScopeProgressRowProps): ReactElement {
   const { label, totalMinutes, goal } = scope;
 
   return (
@@ -29,12 +35,18 @@ export function ScopeProgressRow({ scope, studentName }: ScopeProgressRowProps):
           <Text variant="secondary" style={styles.amount}>
             {goal ? formatGoalProgress(goal) : formatHours(totalMinutes)}
           </Text>
-          {goal && <Text variant="bodyStrong">{`${formatNumber(goal.percent)}%`}</Text>}
+          {goal && (
+            <Text
+              variant="bodyStrong"
+              color={isFurthestBehind ? "warning" : "text"}
+            >{`${formatNumber(goal.percent)}%`}</Text>
+          )}
         </View>
       </View>
       {goal && (
         <ProgressBar
           label={`${label} for ${studentName}`}
+          hint={isFurthestBehind ? "Furthest behind" : undefined}
           percent={goal.percent}
           color={goal.typeId === null ? "primary" : "secondaryBar"}
         />
