@@ -83,6 +83,19 @@ test("shows the error boundary when a screen throws while rendering", async () =
   expect(screen.getByText("Something went wrong")).toBeVisible();
 });
 
+test("leaves a screen that throws on every render", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const { user } = await renderApp({
+    configureServices: (services) => Object.assign(services, { appInfo: null }),
+  });
+  await user.press(getButton("Settings"));
+  await user.press(getButton("About & Privacy"));
+
+  await user.press(getButton("Try again"));
+
+  expect(screen.getByText("Welcome to Hoursprout")).toBeVisible();
+});
+
 test("leads from an unknown route to the dashboard", async () => {
   const { user, router } = await renderApp({ route: "/missing" });
 
