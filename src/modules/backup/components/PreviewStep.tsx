@@ -33,6 +33,7 @@ export function PreviewStep({
     <IconButton
       icon="trash-outline"
       label="Delete this copy"
+      color="danger"
       onPress={() => setOpenDialog("delete")}
     />
   );

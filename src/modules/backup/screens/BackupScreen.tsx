@@ -44,14 +44,16 @@ export function BackupScreen(): ReactElement {
       <QueryContent query={summaryQuery}>
         {(summary) => <BackupOverview summary={summary} />}
       </QueryContent>
-      <RowGroup label="Restore">
-        <Row
-          icon="refresh"
-          title="Restore from a backup"
-          subtitle="Get records back or switch phones"
-          onPress={() => router.navigate("/backup/restore")}
-        />
-      </RowGroup>
+      {!summaryQuery.isPending && (
+        <RowGroup label="Restore">
+          <Row
+            icon="refresh"
+            title="Restore from a backup"
+            subtitle="Get records back or switch phones"
+            onPress={() => router.navigate("/backup/restore")}
+          />
+        </RowGroup>
+      )}
       {backup.isAwaitingConfirmation && (
         <Dialog
           title="Did you save the backup?"

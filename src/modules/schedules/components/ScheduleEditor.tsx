@@ -76,7 +76,7 @@ export function ScheduleEditor({ schedule, initialWeekday }: ScheduleEditorProps
       {isEmpty && copyWeekRow}
       {schedule.days.slice(0, FIRST_FRAME_DAY_COUNT).map(renderDay)}
       {deferredSchedule?.days.slice(FIRST_FRAME_DAY_COUNT).map(renderDay)}
-      {!isEmpty && copyWeekRow}
+      {deferredSchedule && !isEmpty && copyWeekRow}
       {isCopySheetOpen && (
         <CopyWeekSheet schedule={schedule} onClose={() => setIsCopySheetOpen(false)} />
       )}
