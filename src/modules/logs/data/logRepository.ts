@@ -27,12 +27,14 @@ export async function createLogs(
 ): Promise<LogChange> {
   // Timestamps are 1 ms apart and end now, so sorting by createdAt keeps the order of inputs.
   const firstTimestamp = Date.now() - inputs.length + 1;
+  // In ascending order, each batch of a large import changes few pages of the primary key index.
+  const logIds = inputs.map(() => transaction.generateId()).sort();
   const logs = inputs.map((input, index): ActivityLog => {
     const createdAt = new Date(firstTimestamp + index).toISOString();
-    return { ...input, id: transaction.generateId(), createdAt, updatedAt: createdAt };
+    return { ...input, id: logIds[index] as string, createdAt, updatedAt: createdAt };
   });
   await insertValidatedLogs(transaction, logs, onProgress);
-  return { addedLogIds: logs.map(({ id }) => id), removedLogs: [] };
+  return { addedLogIds: logIds, removedLogs: [] };
 }
 
 /** Keeps the log's id, source and createdAt. */
