@@ -11,6 +11,8 @@ export interface SqlJsConnection extends DatabaseConnection {
 export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJsConnection> {
   const { Database } = await initSqlJs();
   const database = new Database(fileBytes);
+  // expo-sqlite is compiled with this default on both platforms. sql.js would use emulated files.
+  database.run("PRAGMA temp_store = MEMORY");
 
   return {
     async executeStatement(sql, parameters = []) {
