@@ -18,15 +18,20 @@ export async function insertRows<Table extends SQLiteTable>(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const propertyNames = Object.keys(getTableColumns(table));
-  const selectList = sql.raw(propertyNames.map((_, index) => `value ->> ${index}`).join(", "));
+  const selectList = sql.raw(
+    propertyNames.map((_, index) => `row_json ->> '$[${index}]'`).join(", "),
+  );
 
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
     const batch = rows
       .slice(offset, offset + INSERT_BATCH_SIZE)
       .map((row: Record<string, unknown>) => propertyNames.map((name) => row[name]));
-    await transaction
-      .insert(table)
-      .select(sql`select ${selectList} from json_each(${JSON.stringify(batch)})`);
+    // MATERIALIZED parses each row once. Otherwise json_each encodes it again for every column.
+    await transaction.insert(table).select(sql`
+      with batch as materialized (
+        select jsonb(value) as row_json from json_each(${JSON.stringify(batch)})
+      )
+      select ${selectList} from batch`);
     onProgress?.(offset + batch.length);
   }
 }
