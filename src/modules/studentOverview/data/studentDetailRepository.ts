@@ -8,12 +8,15 @@ import { listStudentLogDates } from "@/modules/logs/data/loggedDateRepository";
 import { listUnloggedDates } from "@/modules/logs/model/unloggedDates";
 import { listDailyTotals } from "@/modules/progress/data/totalsRepository";
 import { loadYearRecords } from "@/modules/progress/data/yearRecordsRepository";
-import { calculateStudentProgress } from "@/modules/progress/model/studentProgress";
+import {
+  calculateStudentProgress,
+  type YearRecords,
+} from "@/modules/progress/model/studentProgress";
 import { listActiveScheduleItems } from "@/modules/schedules/data/scheduleRepository";
 import { listScheduledWeekdays } from "@/modules/schedules/model/scheduleItem";
 import { listSchoolYears } from "@/modules/schoolYears/data/schoolYearRepository";
 import { filterDaysOffForStudent } from "@/modules/schoolYears/model/dayOff";
-import { findActiveYear, type SchoolYear } from "@/modules/schoolYears/model/schoolYear";
+import { findActiveYear } from "@/modules/schoolYears/model/schoolYear";
 import { listStudentGrades } from "@/modules/students/data/studentGradeRepository";
 import { findStudent } from "@/modules/students/data/studentRepository";
 import type { Student } from "@/modules/students/model/student";
@@ -36,26 +39,26 @@ export async function loadStudentDetail(
 
   const schoolYears = await listSchoolYears(reader);
   const schoolYear = findActiveYear(schoolYears);
-  const scheduleItems = (await listActiveScheduleItems(reader)).filter(
-    (item) => item.studentId === studentId,
-  );
+  const records = schoolYear && (await loadYearRecords(reader, [studentId], schoolYear));
+  const familyItems = records?.scheduleItems ?? (await listActiveScheduleItems(reader));
+  const scheduleItems = familyItems.filter((item) => item.studentId === studentId);
   return {
     student,
     logCount: await reader.$count(activityLogs, eq(activityLogs.studentId, studentId)),
     yearGrades: listYearGrades(student, schoolYears, await listStudentGrades(reader), today),
     scheduledMinutes: sumBy(scheduleItems, ({ durationMinutes }) => durationMinutes),
     scheduledDayCount: listScheduledWeekdays(scheduleItems, studentId).length,
-    activeYear: schoolYear && (await loadStudentYear(reader, student, schoolYear, today)),
+    activeYear: records && (await loadStudentYear(reader, student, records, today)),
   };
 }
 
 async function loadStudentYear(
   reader: Reader,
   { id: studentId, isArchived }: Student,
-  schoolYear: SchoolYear,
+  records: YearRecords,
   today: LocalDate,
 ): Promise<StudentYear> {
-  const records = await loadYearRecords(reader, [studentId], schoolYear);
+  const { schoolYear } = records;
   const dailyTotals = await listDailyTotals(reader, [studentId], schoolYear);
   const [logDates] = await listStudentLogDates(reader, [studentId], schoolYear);
   if (!logDates) throw new Error(`No student has id ${studentId}`);
