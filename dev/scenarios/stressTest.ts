@@ -1,9 +1,10 @@
 import { MAXIMUM_NOTE_LENGTH } from "@/database/schema";
 import type { Dataset } from "@/database/tables";
 import { GRADE_LEVELS } from "@/lib/gradeLevel";
-import { addDays, getToday, isInRange, listDates } from "@/lib/localDate";
+import { addDays, getToday, isInRange } from "@/lib/localDate";
 import { MAXIMUM_NAME_LENGTH } from "@/lib/names";
-import { getWeekday, getWeekRange, MONDAY_TO_FRIDAY } from "@/lib/weekday";
+import { getWeekRange, MONDAY_TO_FRIDAY } from "@/lib/weekday";
+import { listPlannedDates } from "@/modules/schedules/model/plannedDates";
 import { getAccentColorAt } from "@/theme/accents";
 
 import { buildFamily, buildFullYears, getElapsedRange } from "./family";
@@ -104,8 +105,8 @@ function buildRandomLogs(
 ): Dataset["activityLogs"] {
   const unloggedWeek = getWeekRange(addDays(getToday(), -21), 1);
   const dates = schoolYears
-    .flatMap((schoolYear) => listDates(getElapsedRange(schoolYear)))
-    .filter((date) => MONDAY_TO_FRIDAY.includes(getWeekday(date)) && !isInRange(date, unloggedWeek))
+    .flatMap((schoolYear) => listPlannedDates(getElapsedRange(schoolYear), MONDAY_TO_FRIDAY, []))
+    .filter((date) => !isInRange(date, unloggedWeek))
     .sort();
 
   return Array.from({ length: LOG_COUNT }, (_, index) =>
