@@ -33,6 +33,15 @@ test("executes once with the parameters and returns rows as arrays", async () =>
   expect(rows).toEqual([["Ada", "Math"]]);
 });
 
+test("prepares a SELECT once for different parameters", async () => {
+  const { connection, database } = await openMockConnection();
+
+  await connection.executeStatement("select ?", [1]);
+  await connection.executeStatement("select ?", [2]);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
 test.each(["select 1", "delete from goals", "COMMIT"])(
   "prepares a repeated %s once",
   async (sql) => {
