@@ -6,9 +6,9 @@ import {
 } from "@tanstack/react-query";
 
 import type { Reader } from "./database";
-import { useRouteQueryOptions } from "./useRouteQueryOptions";
+import { type ReloadOptions, useRouteQueryOptions } from "./useRouteQueryOptions";
 
-interface DatabaseQueryOptions {
+interface DatabaseQueryOptions extends ReloadOptions {
   /** Returns the result of the previous queryKey while the next one loads. */
   isPreviousDataKept?: boolean;
 }
@@ -20,9 +20,9 @@ interface DatabaseQueryOptions {
 export function useDatabaseQuery<T>(
   queryKey: QueryKey,
   operation: (reader: Reader) => Promise<T>,
-  { isPreviousDataKept = false }: DatabaseQueryOptions = {},
+  { isPreviousDataKept = false, ...reloadOptions }: DatabaseQueryOptions = {},
 ): UseQueryResult<T> {
-  const { routeQueryKey, read } = useRouteQueryOptions(queryKey);
+  const { routeQueryKey, read } = useRouteQueryOptions(queryKey, reloadOptions);
   return useQuery({
     queryKey: routeQueryKey,
     queryFn: ({ signal }) => read(operation, signal),

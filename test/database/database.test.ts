@@ -33,7 +33,7 @@ test("stops a read at the first statement after its signal is aborted", async ()
   const database = await createTestDatabase();
   const controller = new AbortController();
 
-  const result = database.read(async (reader) => {
+  const result = database.readCached(async (reader) => {
     await reader.select().from(students);
     controller.abort();
     return reader.select().from(activityLogs);
@@ -48,7 +48,7 @@ test("commits a write that follows an aborted read", async () => {
   controller.abort();
 
   await Promise.allSettled([
-    database.read((reader) => reader.select().from(students), controller.signal),
+    database.readCached((reader) => reader.select().from(students), controller.signal),
     database.write(seedSingleStudent),
   ]);
 

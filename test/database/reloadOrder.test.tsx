@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { getButton, renderApp } from "../support/renderApp";
-import { seedSingleStudent } from "../support/seeds";
+import { buildScheduleItem, createSeed, seedSingleStudent } from "../support/seeds";
 
 async function commitAboveDashboard() {
   const app = await renderApp({ seed: seedSingleStudent });
@@ -35,4 +35,35 @@ test("a covered route reloads as soon as it is focused", async () => {
   await user.press(getButton("Back"));
 
   expect(queryReloadedDashboard()).toBeVisible();
+});
+
+describe("Log Day", () => {
+  async function openLogDay() {
+    const seed = createSeed({ scheduleItems: [buildScheduleItem({ weekday: 4 })] });
+    const app = await renderApp({ seed });
+    await app.user.press(getButton("Log today's schedule for Ada"));
+    return app;
+  }
+
+  test("does not reload when it saves and closes", async () => {
+    const { user, database } = await openLogDay();
+    const executeStatement = jest.spyOn(database.connection, "executeStatement");
+
+    await user.press(getButton("Log all"));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    // With one student, only Log Day selects the logs of a single date.
+    expect(executeStatement).not.toHaveBeenCalledWith(expect.anything(), ["2027-01-07"]);
+  });
+
+  test("reloads after a commit that leaves it open", async () => {
+    const { user } = await openLogDay();
+    await user.press(getButton("Log all"));
+    await user.press(getButton("Log today's schedule for Ada"));
+
+    await user.press(getButton("Undo"));
+    await act(() => jest.advanceTimersByTimeAsync(20));
+
+    expect(screen.getByRole("checkbox", { name: "Math for Ada" })).toBeChecked();
+  });
 });

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
-import type { Transaction } from "@/database/database";
+import type { Database, Transaction } from "@/database/database";
+import { ValidationError } from "@/lib/errors";
 import { addDays } from "@/lib/localDate";
 import { listGoals, replaceGoals } from "@/modules/goals/data/goalRepository";
 import { createLogs, deleteLogs, updateLog } from "@/modules/logs/data/logRepository";
@@ -82,8 +83,17 @@ export const operationArbitrary = fc.record({
 
 type Operation = typeof operationArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
+/** Runs operation in its own transaction. A ValidationError is an expected outcome. */
+export async function writeOperation(database: Database, model: Model, operation: Operation) {
+  try {
+    await database.write((transaction) => applyOperation(transaction, model, operation));
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+  }
+}
+
 /** Applies operation through its repository and, unless that throws, to model. */
-export async function applyOperation(transaction: Transaction, model: Model, operation: Operation) {
+async function applyOperation(transaction: Transaction, model: Model, operation: Operation) {
   const { studentId, subjectId, date, durationMinutes, index, isArchived } = operation;
   const values = { studentId, subjectId, date, durationMinutes };
   const existingLog = model.logs[index % model.logs.length];

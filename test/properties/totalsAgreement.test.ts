@@ -2,7 +2,6 @@ import fc from "fast-check";
 import Papa from "papaparse";
 
 import type { Reader } from "@/database/database";
-import { ValidationError } from "@/lib/errors";
 import { loadDashboard } from "@/modules/dashboard/data/dashboardRepository";
 import { buildLogsCsv } from "@/modules/export/data/csvExportRepository";
 import { loadHistoryPage } from "@/modules/logs/data/historyRepository";
@@ -12,13 +11,13 @@ import { buildHistoryItems } from "@/modules/logs/model/historyItem";
 
 import { createTestDatabase } from "../support/testDatabase";
 import {
-  applyOperation,
   createModel,
   createModelSeed,
   type Model,
   type ModelLog,
   operationArbitrary,
   STUDENT_IDS,
+  writeOperation,
 } from "./recordOperations";
 
 function sumMinutes(logs: ModelLog[]) {
@@ -36,13 +35,7 @@ async function runRandomOperations(checkState: (reader: Reader, model: Model) =>
     fc.asyncProperty(operationLists, async (operations) => {
       const database = await createTestDatabase(createModelSeed());
       const model = createModel();
-      for (const operation of operations) {
-        await database
-          .write((transaction) => applyOperation(transaction, model, operation))
-          .catch((error) => {
-            if (!(error instanceof ValidationError)) throw error;
-          });
-      }
+      for (const operation of operations) await writeOperation(database, model, operation);
       await database.read((reader) => checkState(reader, model));
     }),
     { numRuns: 25 },

@@ -87,6 +87,15 @@ test("pull to refresh reloads the database", async () => {
   expect(getButton("Thursday, January 7: 50 minutes")).toBeVisible();
 });
 
+test("pull to refresh reloads cached selects", async () => {
+  const { database } = await renderApp({ seed: seedSingleStudent });
+  await database.connection.executeStatement("UPDATE students SET name = 'Adele'");
+
+  await pullToRefresh();
+
+  expect(getButton("Log activity for Adele")).toBeVisible();
+});
+
 test("pull to refresh updates today", async () => {
   await renderApp({ seed: seedSingleStudent });
   jest.setSystemTime(new Date("2027-01-08T07:00"));

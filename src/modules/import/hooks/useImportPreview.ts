@@ -2,6 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useDatabaseQuery } from "@/database/useDatabaseQuery";
 import { useToday } from "@/hooks/TodayProvider";
+import { yieldToEventLoop } from "@/lib/yieldToEventLoop";
 
 import { loadImportPreview } from "../data/importPlanRepository";
 import type { ImportChoices } from "../model/importChoices";
@@ -16,7 +17,10 @@ export function useImportPreview(
   return useDatabaseQuery(
     // isSchoolYearAdded affects only the write, so switching it does not read the file again.
     ["importPreview", id, { ...choices, isSchoolYearAdded: null }, today],
-    (reader) => loadImportPreview(reader, { table, choices, today }),
+    async (reader) => {
+      await yieldToEventLoop();
+      return loadImportPreview(reader, { table, choices, today });
+    },
     { isPreviousDataKept: true },
   );
 }

@@ -13,6 +13,6 @@ export function useLogDay(
   return useDatabaseQuery(
     ["logDay", studentId, date],
     (reader) => loadLogDay(reader, studentId, date),
-    { isPreviousDataKept: true },
+    { isPreviousDataKept: true, isReloadDelayed: true },
   );
 }

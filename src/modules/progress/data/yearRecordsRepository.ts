@@ -20,7 +20,7 @@ export async function loadYearRecords(
     goals: await listGoals(reader, schoolYear.id),
     scheduleItems: await listActiveScheduleItems(reader),
     daysOff: await listDaysOff(reader, schoolYear.id),
-    subjectTotals: await listSubjectTotals(reader, studentIds, schoolYear),
     schoolDayCountsByStudentId: await countSchoolDays(reader, studentIds, schoolYear),
+    subjectTotals: await listSubjectTotals(reader, studentIds, schoolYear),
   };
 }
