@@ -7,6 +7,7 @@ import { radii, sizes, spacing } from "@/theme/tokens";
 
 import { Icon, type IconName } from "../content/Icon";
 import { Text } from "../content/Text";
+import { DelayedSpinner } from "../feedback/DelayedSpinner";
 import { Touchable } from "./Touchable";
 
 type ButtonVariant = "primary" | "secondary" | "text" | "danger" | "dangerText";
@@ -30,6 +31,8 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** For a write that usually takes a few frames. */
+  isSpinnerDelayed?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
@@ -42,12 +45,14 @@ export function Button({
   isSmall,
   isDisabled,
   isBusy,
+  isSpinnerDelayed,
   style,
   onPress,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
   const isLarge = background !== undefined && !isSmall;
+  const Spinner = isSpinnerDelayed ? DelayedSpinner : ActivityIndicator;
 
   return (
     <Touchable
@@ -63,7 +68,7 @@ export function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {isBusy && <Spinner aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon name={icon} color={foreground} />}
       <Text
         variant={isLarge ? "section" : "bodyBold"}

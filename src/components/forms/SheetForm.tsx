@@ -31,7 +31,12 @@ export function SheetForm({
       {children}
       <SheetFooter>
         {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-        <Button label={submitLabel} isBusy={isSaving || isFinished} onPress={submitForm} />
+        <Button
+          label={submitLabel}
+          isBusy={isSaving || isFinished}
+          isSpinnerDelayed
+          onPress={submitForm}
+        />
       </SheetFooter>
     </SubmitCountContext>
   );

@@ -37,7 +37,13 @@ export function DeleteDialog<Result>({
       {...dialogProps}
       actions={[
         ...otherActions,
-        { label: "Delete", variant: "danger", isBusy, onPress: deletion.run },
+        {
+          label: "Delete",
+          variant: "danger",
+          isBusy,
+          isSpinnerDelayed: true,
+          onPress: deletion.run,
+        },
       ]}
       errorMessage={deletion.status === "error" ? getSaveErrorMessage(deletion.error) : undefined}
     />

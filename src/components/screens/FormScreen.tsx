@@ -44,6 +44,7 @@ export function FormScreen({
       <Button
         label={submitLabel}
         isBusy={isSaving || isFinished}
+        isSpinnerDelayed
         isDisabled={isSubmitDisabled}
         onPress={submitForm}
       />

@@ -35,6 +35,7 @@ export function BackfillFooter({
           variant="secondary"
           isSmall
           isBusy={dayOffAction.status === "pending"}
+          isSpinnerDelayed
           isDisabled={isEmpty || logAction.status === "pending"}
           style={styles.button}
           onPress={() => dayOffAction.run(selection)}
@@ -43,6 +44,7 @@ export function BackfillFooter({
           label={isEmpty ? "Log days" : `Log ${formatCount(selectedDays.length, "day")}`}
           isSmall
           isBusy={logAction.status === "pending"}
+          isSpinnerDelayed
           isDisabled={isEmpty || dayOffAction.status === "pending"}
           style={styles.button}
           onPress={() => logAction.run(selection)}

@@ -58,6 +58,7 @@ export function EditEntrySheet({
         label={`Remove from ${weekdayName}`}
         variant="dangerText"
         isBusy={deletion.status === "pending"}
+        isSpinnerDelayed
         onPress={() => deletion.run(entry.id)}
       />
     </Sheet>

@@ -28,6 +28,7 @@ export function SchoolYearCard({ schoolYear }: { schoolYear: SchoolYear }): Reac
           variant="secondary"
           isSmall
           isBusy={activation.status === "pending"}
+          isSpinnerDelayed
           onPress={() => activation.run(schoolYear)}
         />
       )}
