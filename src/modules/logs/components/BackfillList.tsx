@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { Dispatch, ReactElement, SetStateAction } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/content/Text";
 import { CardSegment } from "@/components/rows/CardSegment";
@@ -16,6 +15,11 @@ import { spacing } from "@/theme/tokens";
 
 import type { Backfill, BackfillDay } from "../model/backfill";
 import { formatDateTitle } from "../model/formatDateTitle";
+
+/** Enough days to fill a phone's screen beneath the filters. */
+const FIRST_FRAME_DAY_COUNT = 8;
+/** Every rendered row adds to the cost of Select all. */
+const RENDERED_SCREEN_COUNT = 5;
 
 interface BackfillListProps {
   backfill: Backfill;
@@ -38,10 +42,11 @@ export function BackfillList({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={days}
       keyExtractor={({ date }) => date}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={FIRST_FRAME_DAY_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
       contentContainerStyle={styles.content}
       ListEmptyComponent={emptyState}
       ListHeaderComponent={
@@ -134,6 +139,6 @@ function formatStudentNames({ studentIds }: BackfillDay, students: readonly Stud
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
+  content: { flexGrow: 1, paddingBottom: spacing.lg },
   instructions: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });
