@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Icon } from "@/components/content/Icon";
 import { ProgressBar } from "@/components/content/ProgressBar";
 import { Text } from "@/components/content/Text";
 import { formatHours } from "@/lib/duration";
@@ -32,6 +33,7 @@ export function ScopeProgressRow({
           {label}
         </Text>
         <View style={styles.figures}>
+          {isFurthestBehind && <Icon name="trending-down" size="small" color="warning" />}
           <Text variant="secondary" style={styles.amount}>
             {goal ? formatGoalProgress(goal) : formatHours(totalMinutes)}
           </Text>
