@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
 import type { ColorName } from "@/theme/palettes";
-import { useTheme } from "@/theme/ThemeProvider";
 import { fontScaleLimits, type TextVariant, typography } from "@/theme/tokens";
+import { useTextColorStyles } from "@/theme/useTextColorStyles";
 
 const SECONDARY_VARIANTS: readonly TextVariant[] = ["label", "secondary", "caption"];
 
@@ -24,7 +24,7 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useTextColorStyles();
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? "secondaryText" : "text";
 
   return (
@@ -35,7 +35,7 @@ export function Text({
         styles.base,
         styles[variant],
         isCentered && styles.centered,
-        { color: colors[color ?? defaultColor] },
+        colorStyles[color ?? defaultColor],
         style,
       ]}
       {...textProps}

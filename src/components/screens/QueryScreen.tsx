@@ -28,8 +28,9 @@ export function QueryScreen<Data>({
   const { data, isError } = query;
   if (data !== undefined && data !== null && (isForm || !isError)) return children(data);
 
+  const isLoading = data === undefined && !isError;
   return (
-    <StackScreen title={title} isModal={isForm}>
+    <StackScreen title={title} isModal={isForm} isScrollable={!isLoading}>
       <QueryContent query={query}>
         {() => (
           <EmptyState

@@ -57,6 +57,16 @@ test("counts logs outside every year in the delete warning", async () => {
   expect(screen.getByText(/2 logs, schedule and goals will be deleted too/)).toBeVisible();
 });
 
+test("warns about logs without a count when the count fails to load", async () => {
+  const { user, database } = await renderApp({ seed: createSeed({ activityLogs: [buildLog()] }) });
+  database.failNextStatement(/^select count.* from "activity_logs"/);
+  await user.press(getButton(/^Ada, /));
+
+  await user.press(getButton("Delete student"));
+
+  expect(screen.getByText(/student's logs, schedule and goals will be deleted too/)).toBeVisible();
+});
+
 test("archives from the delete warning", async () => {
   const { user, database } = await renderDetail();
   await user.press(getButton("Delete student"));

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { DeferredContent } from "@/components/content/DeferredContent";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { QueryContent, type QueryState } from "@/components/feedback/QueryContent";
-import { useProgressiveItems } from "@/hooks/useProgressiveItems";
 import { FamilyDayRow } from "@/modules/logs/components/FamilyDayRow";
 import { StudentSelector } from "@/modules/students/components/StudentSelector";
 import { useSelectedStudentStore } from "@/modules/students/store/selectedStudentStore";
@@ -27,10 +27,7 @@ export function FamilyOverview({ summary, otherWeekQuery }: FamilyOverviewProps)
   const { selectedStudentId, selectStudent } = useSelectedStudentStore();
   const selectedSummary = studentSummaries.find(({ student }) => student.id === selectedStudentId);
   const studentId = selectedSummary ? selectedStudentId : null;
-  const visibleSummaries = useProgressiveItems(
-    selectedSummary ? [selectedSummary] : studentSummaries,
-    FIRST_FRAME_CARD_COUNT,
-  );
+  const visibleSummaries = selectedSummary ? [selectedSummary] : studentSummaries;
 
   if (studentSummaries.length === 0) {
     return (
@@ -56,8 +53,10 @@ export function FamilyOverview({ summary, otherWeekQuery }: FamilyOverviewProps)
       <QueryContent query={otherWeekQuery}>
         {(otherWeek) => <WeekChart week={otherWeek ?? summary.currentWeek} studentId={studentId} />}
       </QueryContent>
-      {visibleSummaries.map(({ student, progress }) => (
-        <StudentCard key={student.id} student={student} progress={progress} />
+      {visibleSummaries.map(({ student, progress }, index) => (
+        <DeferredContent key={student.id} isDeferred={index >= FIRST_FRAME_CARD_COUNT}>
+          <StudentCard student={student} progress={progress} />
+        </DeferredContent>
       ))}
     </>
   );

@@ -10,7 +10,6 @@ import { sumBy } from "@/lib/collections";
 import { formatDuration } from "@/lib/duration";
 import { getWeekday } from "@/lib/weekday";
 import { preventWrapping } from "@/lib/wrapping";
-import { openHistory } from "@/modules/logs/navigation/openHistory";
 import { spacing } from "@/theme/tokens";
 
 import { formatWeekOffset, formatWeekRange, sumWeekByDate, type Week } from "../model/week";
@@ -58,8 +57,8 @@ export function WeekChart({ week, studentId }: WeekChartProps): ReactElement {
             key={getWeekday(date)}
             date={date}
             totalMinutes={totalMinutes}
-            scaleMinutes={scaleMinutes}
-            onPress={() => openHistory({ date, studentId })}
+            heightRatio={totalMinutes / scaleMinutes}
+            studentId={studentId}
           />
         ))}
       </View>

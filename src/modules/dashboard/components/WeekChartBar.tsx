@@ -14,6 +14,7 @@ import { useToday } from "@/hooks/TodayProvider";
 import { formatLongDate } from "@/lib/dateFormat";
 import { formatCount, formatNumber } from "@/lib/numberFormat";
 import { getWeekday, WEEKDAY_NAMES } from "@/lib/weekday";
+import { openHistory } from "@/modules/logs/navigation/openHistory";
 import { useTheme } from "@/theme/ThemeProvider";
 import { springConfig } from "@/theme/tokens";
 
@@ -30,26 +31,24 @@ const BAR_SPRING_CONFIG = { ...springConfig, overshootClamping: true };
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 interface WeekChartBarProps extends DateTotal {
-  /** The totalMinutes of a full-height bar. */
-  scaleMinutes: number;
-  onPress: () => void;
+  /** From 0 to 1. */
+  heightRatio: number;
+  /** Filters the History that a press opens. Null shows every student. */
+  studentId: string | null;
 }
 
 export function WeekChartBar({
   date,
   totalMinutes,
-  scaleMinutes,
-  onPress,
+  heightRatio,
+  studentId,
 }: WeekChartBarProps): ReactElement {
   const { colors } = useTheme();
   const today = useToday();
   const textColor = date === today ? "primary" : "secondaryText";
   const barColor = date === today ? colors.primary : colors.secondaryBar;
 
-  const targetHeight = Math.max(
-    MINIMUM_BAR_HEIGHT,
-    (totalMinutes / scaleMinutes) * MAXIMUM_BAR_HEIGHT,
-  );
+  const targetHeight = Math.max(MINIMUM_BAR_HEIGHT, heightRatio * MAXIMUM_BAR_HEIGHT);
   const height = useDerivedValue(() => withSpring(targetHeight, BAR_SPRING_CONFIG));
   const rectProps = useAnimatedProps(() => ({
     y: MAXIMUM_BAR_HEIGHT - height.get(),
@@ -64,7 +63,7 @@ export function WeekChartBar({
       <Touchable
         role="button"
         label={`${formatLongDate(date, today)}: ${formatCount(totalMinutes, "minute")}`}
-        onPress={onPress}
+        onPress={() => openHistory({ date, studentId })}
         style={styles.target}
       >
         <Animated.View style={valuePosition}>

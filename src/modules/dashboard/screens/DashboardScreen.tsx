@@ -14,10 +14,8 @@ import { useOtherWeek } from "../hooks/useOtherWeek";
 export function DashboardScreen(): ReactElement {
   const today = useToday();
   const greeting = useGreeting();
-  // Reads run in call order, so the chart has its data when the cards first render.
-  const otherWeekQuery = useOtherWeek();
-  const dashboardQuery = useDashboard();
-  const hasGreeting = dashboardQuery.data?.kind === "family" || dashboardQuery.isError;
+  const { data: dashboard, isError } = useDashboard();
+  const hasGreeting = dashboard?.kind === "family" || isError;
 
   return (
     <TabScreen
@@ -25,15 +23,26 @@ export function DashboardScreen(): ReactElement {
       title={hasGreeting ? greeting : undefined}
       titleColor="primary"
     >
-      <QueryContent query={dashboardQuery}>
-        {(dashboard) =>
-          dashboard.kind === "setup" ? (
-            <FirstRun setup={dashboard} />
-          ) : (
-            <FamilyOverview summary={dashboard} otherWeekQuery={otherWeekQuery} />
-          )
-        }
-      </QueryContent>
+      <DashboardContent />
     </TabScreen>
+  );
+}
+
+/** Subscribes to the queries itself, so a reload does not render TabScreen again. */
+function DashboardContent(): ReactElement {
+  // Reads run in call order, so the chart has its data when the cards first render.
+  const otherWeekQuery = useOtherWeek();
+  const dashboardQuery = useDashboard();
+
+  return (
+    <QueryContent query={dashboardQuery}>
+      {(dashboard) =>
+        dashboard.kind === "setup" ? (
+          <FirstRun setup={dashboard} />
+        ) : (
+          <FamilyOverview summary={dashboard} otherWeekQuery={otherWeekQuery} />
+        )
+      }
+    </QueryContent>
   );
 }

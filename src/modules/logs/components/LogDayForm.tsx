@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { DeferredContent } from "@/components/content/DeferredContent";
 import { Text } from "@/components/content/Text";
 import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { FormScreen } from "@/components/screens/FormScreen";
-import { useProgressiveItems } from "@/hooks/useProgressiveItems";
 import { formatDuration } from "@/lib/duration";
 import type { LocalDate } from "@/lib/localDate";
 import { formatCount } from "@/lib/numberFormat";
@@ -37,7 +37,6 @@ export function LogDayForm({
 }: LogDayFormProps): ReactElement {
   const { date, isInSchoolYear } = logDay;
   const { studentDays, entries, status, editEntries, discardEdits } = useLogDayForm(logDay);
-  const renderedDays = useProgressiveItems(studentDays, FIRST_FRAME_SECTION_COUNT);
   const isComplete = entries.every((entry) => entry.isAlreadyLogged && !entry.isChecked);
 
   function changeDate(nextDate: LocalDate): void {
@@ -72,14 +71,18 @@ export function LogDayForm({
         onChange={changeDate}
       />
       {!isInSchoolYear && <Notice tone="warning" message={OUTSIDE_YEARS_HINT} />}
-      {renderedDays.map((studentDay) => (
-        <LogDaySection
+      {studentDays.map((studentDay, index) => (
+        <DeferredContent
           key={studentDay.student.id}
-          studentDay={studentDay}
-          weekday={getWeekday(date)}
-          isOnlyStudent={studentDays.length === 1}
-          onEdit={editEntries}
-        />
+          isDeferred={index >= FIRST_FRAME_SECTION_COUNT}
+        >
+          <LogDaySection
+            studentDay={studentDay}
+            weekday={getWeekday(date)}
+            isOnlyStudent={studentDays.length === 1}
+            onEdit={editEntries}
+          />
+        </DeferredContent>
       ))}
     </FormScreen>
   );

@@ -1,8 +1,9 @@
-import { type ReactElement, useDeferredValue, useRef, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DeferredContent } from "@/components/content/DeferredContent";
 import { Notice } from "@/components/feedback/Notice";
 import { Row } from "@/components/rows/Row";
 import { RowGroup } from "@/components/rows/RowGroup";
@@ -34,7 +35,7 @@ export function ScheduleEditor({ schedule, initialWeekday }: ScheduleEditorProps
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
   const isEmpty = isScheduleEmpty(schedule);
   // Scrolling to initialWeekday needs the full content height at once.
-  const deferredSchedule = useDeferredValue(schedule, initialWeekday || isEmpty ? undefined : null);
+  const canDefer = initialWeekday === undefined && !isEmpty;
 
   function scrollToInitialDay({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (hasScrolledRef.current) return;
@@ -42,12 +43,14 @@ export function ScheduleEditor({ schedule, initialWeekday }: ScheduleEditorProps
     scrollViewRef.current?.scrollTo({ y: layout.y - spacing.xs, animated: false });
   }
 
-  function renderDay(day: ScheduleDay): ReactElement {
+  function renderDay(day: ScheduleDay, index: number): ReactElement {
     const isInitialDay = day.weekday === initialWeekday;
     return (
-      <View key={day.weekday} onLayout={isInitialDay ? scrollToInitialDay : undefined}>
-        <DayCard schedule={schedule} day={day} isHighlighted={isInitialDay} />
-      </View>
+      <DeferredContent key={day.weekday} isDeferred={canDefer && index >= FIRST_FRAME_DAY_COUNT}>
+        <View onLayout={isInitialDay ? scrollToInitialDay : undefined}>
+          <DayCard schedule={schedule} day={day} isHighlighted={isInitialDay} />
+        </View>
+      </DeferredContent>
     );
   }
 
@@ -74,9 +77,8 @@ export function ScheduleEditor({ schedule, initialWeekday }: ScheduleEditorProps
         <Notice icon="calendar" message="Plan the week, then log each day in two taps." />
       )}
       {isEmpty && copyWeekRow}
-      {schedule.days.slice(0, FIRST_FRAME_DAY_COUNT).map(renderDay)}
-      {deferredSchedule?.days.slice(FIRST_FRAME_DAY_COUNT).map(renderDay)}
-      {deferredSchedule && !isEmpty && copyWeekRow}
+      {schedule.days.map(renderDay)}
+      {!isEmpty && <DeferredContent isDeferred={canDefer}>{copyWeekRow}</DeferredContent>}
       {isCopySheetOpen && (
         <CopyWeekSheet schedule={schedule} onClose={() => setIsCopySheetOpen(false)} />
       )}

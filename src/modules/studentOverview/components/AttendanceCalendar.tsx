@@ -61,11 +61,13 @@ export function AttendanceCalendar({
         <View>
           {splitIntoWeeks(days, weekStart).map((week, rowIndex) => (
             <View key={rowIndex} style={styles.row}>
-              {week.map((day, columnIndex) => (
-                <View key={columnIndex} style={styles.cell}>
-                  {day && <CalendarDay day={day} student={student} />}
-                </View>
-              ))}
+              {week.map((day, columnIndex) =>
+                day ? (
+                  <CalendarDay key={columnIndex} day={day} student={student} />
+                ) : (
+                  <View key={columnIndex} style={styles.cell} />
+                ),
+              )}
             </View>
           ))}
         </View>

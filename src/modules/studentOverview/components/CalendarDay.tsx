@@ -78,9 +78,10 @@ export function CalendarDay({ day, student }: CalendarDayProps): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   // Seven 44-point columns overflow the card on a screen narrower than 360.
-  target: { minWidth: 0, minHeight: sizes.touchTarget, padding: 3 },
+  target: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget },
   tile: {
     flexGrow: 1,
+    margin: 3,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.control,

@@ -9,7 +9,8 @@ import type { Student } from "@/modules/students/model/student";
 
 interface DeleteStudentDialogProps {
   student: Student;
-  logCount: number;
+  /** Null while the count is loading, or when it failed to load. */
+  logCount: number | null;
   onArchive: () => void;
   onCancel: () => void;
 }
@@ -20,12 +21,10 @@ export function DeleteStudentDialog({
   onArchive,
   onCancel,
 }: DeleteStudentDialogProps): ReactElement {
-  const logs = logCount > 0 ? `${formatCount(logCount, "log")}, ` : "";
-
   return (
     <DeleteDialog
       title={`Delete ${student.name}?`}
-      message={`This student's ${logs}schedule and goals will be deleted too. This can't be undone.`}
+      message={`This student's ${formatLogsPrefix(logCount)}schedule and goals will be deleted too. This can't be undone.`}
       alternativeAction={
         student.isArchived ? undefined : { label: "Archive instead", onPress: onArchive }
       }
@@ -34,6 +33,11 @@ export function DeleteStudentDialog({
       onCancel={onCancel}
     />
   );
+}
+
+function formatLogsPrefix(logCount: number | null): string {
+  if (logCount === null) return "logs, ";
+  return logCount > 0 ? `${formatCount(logCount, "log")}, ` : "";
 }
 
 function leaveDeletedStudent(): void {

@@ -5,15 +5,12 @@ import { RowGroup } from "@/components/rows/RowGroup";
 import type { Student } from "@/modules/students/model/student";
 
 import { useArchiveStudent } from "../hooks/useArchiveStudent";
+import { useStudentLogCount } from "../hooks/useStudentLogCount";
 import { DeleteStudentDialog } from "./DeleteStudentDialog";
 
-interface StudentActionsProps {
-  student: Student;
-  logCount: number;
-}
-
-export function StudentActions({ student, logCount }: StudentActionsProps): ReactElement {
+export function StudentActions({ student }: { student: Student }): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const logCountQuery = useStudentLogCount(student.id);
   const archive = useArchiveStudent(student.id);
 
   function archiveStudent(): void {
@@ -44,7 +41,7 @@ export function StudentActions({ student, logCount }: StudentActionsProps): Reac
       {isDialogOpen && (
         <DeleteStudentDialog
           student={student}
-          logCount={logCount}
+          logCount={logCountQuery.isSuccess ? logCountQuery.data : null}
           onArchive={archiveStudent}
           onCancel={() => setIsDialogOpen(false)}
         />

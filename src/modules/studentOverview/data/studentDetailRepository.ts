@@ -44,12 +44,16 @@ export async function loadStudentDetail(
   const scheduleItems = familyItems.filter((item) => item.studentId === studentId);
   return {
     student,
-    logCount: await reader.$count(activityLogs, eq(activityLogs.studentId, studentId)),
     yearGrades: listYearGrades(student, schoolYears, await listStudentGrades(reader), today),
     scheduledMinutes: sumBy(scheduleItems, ({ durationMinutes }) => durationMinutes),
     scheduledDayCount: listScheduledWeekdays(scheduleItems, studentId).length,
     activeYear: records && (await loadStudentYear(reader, student, records, today)),
   };
+}
+
+/** In every year, and outside all of them. */
+export function countStudentLogs(reader: Reader, studentId: string): Promise<number> {
+  return reader.$count(activityLogs, eq(activityLogs.studentId, studentId));
 }
 
 async function loadStudentYear(

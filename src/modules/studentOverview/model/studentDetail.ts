@@ -13,8 +13,6 @@ import type { Subject } from "@/modules/subjects/model/subject";
 
 export interface StudentDetail {
   student: Student;
-  /** In every year, and outside all of them. */
-  logCount: number;
   yearGrades: YearGrade[];
   /** The sum of the weekly schedule, without archived subjects. */
   scheduledMinutes: number;

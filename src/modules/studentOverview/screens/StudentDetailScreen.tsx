@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 
+import { DeferredContent } from "@/components/content/DeferredContent";
 import { IconButton } from "@/components/controls/IconButton";
 import { QueryScreen } from "@/components/screens/QueryScreen";
 import { StackScreen } from "@/components/screens/StackScreen";
@@ -31,8 +32,6 @@ export function StudentDetailScreen(): ReactElement {
 
 function StudentDetailContent({ detail }: { detail: StudentDetail }): ReactElement {
   const { student, activeYear } = detail;
-  // The sections below the calendar start off screen, so they render after the first frame.
-  const deferredDetail = useDeferredValue(detail, null);
 
   function openEditStudent(): void {
     router.navigate({ pathname: "/students/[studentId]/edit", params: { studentId: student.id } });
@@ -55,13 +54,15 @@ function StudentDetailContent({ detail }: { detail: StudentDetail }): ReactEleme
           canBackfill={activeYear.canBackfill}
         />
       )}
-      {deferredDetail && <LowerSections detail={deferredDetail} />}
+      <DeferredContent>
+        <LowerSections detail={detail} />
+      </DeferredContent>
     </StackScreen>
   );
 }
 
 function LowerSections({ detail }: { detail: StudentDetail }): ReactElement {
-  const { student, activeYear, yearGrades, logCount } = detail;
+  const { student, activeYear, yearGrades } = detail;
 
   return (
     <>
@@ -70,7 +71,7 @@ function LowerSections({ detail }: { detail: StudentDetail }): ReactElement {
         <SubjectHoursSection student={student} loggedSubjects={activeYear.loggedSubjects} />
       )}
       <YearGradesSection yearGrades={yearGrades} />
-      <StudentActions student={student} logCount={logCount} />
+      <StudentActions student={student} />
     </>
   );
 }
