@@ -23,26 +23,30 @@ export function StudentDetailScreen(): ReactElement {
   const { studentId } = useLocalSearchParams<{ studentId: string }>();
   const detailQuery = useStudentDetail(studentId);
 
+  function openEditStudent(): void {
+    router.navigate({ pathname: "/students/[studentId]/edit", params: { studentId } });
+  }
+
   return (
     <QueryScreen title="Student" recordName="student" query={detailQuery}>
-      {(detail) => <StudentDetailContent detail={detail} />}
+      {(detail) => (
+        <StackScreen
+          title={detail.student.name}
+          subtitle={formatSubtitle(detail)}
+          headerAction={<IconButton icon="pencil" label="Edit student" onPress={openEditStudent} />}
+        >
+          <StudentDetailContent detail={detail} />
+        </StackScreen>
+      )}
     </QueryScreen>
   );
 }
 
 function StudentDetailContent({ detail }: { detail: StudentDetail }): ReactElement {
-  const { student, activeYear } = detail;
-
-  function openEditStudent(): void {
-    router.navigate({ pathname: "/students/[studentId]/edit", params: { studentId: student.id } });
-  }
+  const { student, activeYear, yearGrades } = detail;
 
   return (
-    <StackScreen
-      title={student.name}
-      subtitle={formatSubtitle(detail)}
-      headerAction={<IconButton icon="pencil" label="Edit student" onPress={openEditStudent} />}
-    >
+    <>
       {student.isArchived && <ArchivedStudentNotice student={student} />}
       {activeYear && <StudentInfoGrid student={student} progress={activeYear.progress} />}
       <StudentLinks detail={detail} />
@@ -54,24 +58,14 @@ function StudentDetailContent({ detail }: { detail: StudentDetail }): ReactEleme
           canBackfill={activeYear.canBackfill}
         />
       )}
-      <DeferredContent>
-        <LowerSections detail={detail} />
-      </DeferredContent>
-    </StackScreen>
-  );
-}
-
-function LowerSections({ detail }: { detail: StudentDetail }): ReactElement {
-  const { student, activeYear, yearGrades } = detail;
-
-  return (
-    <>
       {activeYear && <GoalPaceSection student={student} progress={activeYear.progress} />}
-      {activeYear && (
-        <SubjectHoursSection student={student} loggedSubjects={activeYear.loggedSubjects} />
-      )}
-      <YearGradesSection yearGrades={yearGrades} />
-      <StudentActions student={student} />
+      <DeferredContent>
+        {activeYear && (
+          <SubjectHoursSection student={student} loggedSubjects={activeYear.loggedSubjects} />
+        )}
+        <YearGradesSection yearGrades={yearGrades} />
+        <StudentActions student={student} />
+      </DeferredContent>
     </>
   );
 }
