@@ -2,6 +2,7 @@ import { eq, sql } from "drizzle-orm";
 
 import type { Reader, Transaction } from "@/database/database";
 import { activityLogs, scheduleItems, students, subjects } from "@/database/schema";
+import { createLogs } from "@/modules/logs/data/logRepository";
 import { listActiveScheduleItems } from "@/modules/schedules/data/scheduleRepository";
 import { findStudent, listStudents } from "@/modules/students/data/studentRepository";
 
@@ -41,7 +42,7 @@ test("a repeated select runs no statement", async () => {
 test("a select stays cached after a log is saved", async () => {
   const database = await createWarmDatabase(listStudents);
 
-  await database.write((transaction) => transaction.insert(activityLogs).values(buildLog()));
+  await database.write((transaction) => createLogs(transaction, [buildLog()]));
 
   expect(await countStatements(database, () => database.readCached(listStudents))).toBe(0);
 });
