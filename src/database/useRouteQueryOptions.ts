@@ -10,7 +10,7 @@ const UNFOCUSED_DELAY_MILLISECONDS = 300;
 const FORM_DELAY_MILLISECONDS = 10;
 
 export interface ReloadOptions {
-  /** For a form that closes when it saves, so that its reload does not hold up the next route's. */
+  /** For a form that closes when it saves, so that its reload does not block the next route's. */
   isReloadDelayed?: boolean;
 }
 
